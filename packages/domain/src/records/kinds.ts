@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { bitSchema } from './bit';
+import { labelSchema } from './label';
+import { paceSchema } from './pace';
+import { setListSchema } from './setList';
+import { showSchema } from './show';
+import { versionSchema } from './version';
+
+const SCHEMAS = {
+  label: labelSchema,
+  pace: paceSchema,
+  bit: bitSchema,
+  version: versionSchema,
+  set: setListSchema,
+  show: showSchema,
+};
+
+export type Kind = keyof typeof SCHEMAS;
+export type Fields = { [K in Kind]: v.InferOutput<(typeof SCHEMAS)[K]> };
+export const KINDS = Object.keys(SCHEMAS) as Kind[];
+
+/** The ids that each kind points at. Storage indexes them, to answer "what uses this?". */
+const REFERENCES: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
+  bit: (bit) => [...bit.labelIds, bit.callbackToBitId, bit.importId],
+  version: (version) => [version.bitId],
+  set: (set) =>
+    [...set.entries, ...set.bench].flatMap((entry) =>
+      entry.type === 'bit' ? [entry.bitId, entry.versionId] : [],
+    ),
+  show: (show) => show.snapshot.map((performed) => performed.bitId),
+};
+
+export function referencesOf<K extends Kind>(kind: K, record: Fields[K]): string[] {
+  return [...new Set(REFERENCES[kind]?.(record))].filter((target) => target !== null);
+}
+
+export class InvalidRecordError extends Error {}
+
+/** Checks a record against its kind, and drops any field that the kind does not declare. */
+export function parseFields<K extends Kind>(kind: K, input: unknown): Fields[K] {
+  const result = v.safeParse(SCHEMAS[kind], input, { abortEarly: true });
+  if (result.success) return result.output as Fields[K];
+  const [issue] = result.issues;
+  throw new InvalidRecordError(`${kind}.${v.getDotPath(issue) ?? ''}: ${issue.message}`);
+}

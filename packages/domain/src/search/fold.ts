@@ -1,0 +1,4 @@
+/** Serves both the index and the query. */
+export function foldForSearch(text: string): string {
+  return text.toLowerCase();
+}
