@@ -1,0 +1,140 @@
+import { NO_RATINGS, trackRecords } from '@notebook/domain/ratings/trackRecord';
+import { foldForSearch } from '@notebook/domain/search/fold';
+import { displayTitle, shorten } from '@notebook/domain/text/openingLine';
+import { countSpokenWords } from '@notebook/domain/text/words';
+import { lengthOf } from '@notebook/domain/time/length';
+import { shownVersion } from '@notebook/domain/versions/shownVersion';
+import { groupBy, inChunks } from '@/utils/collections';
+import { readPace } from '../../material/pace';
+import type { SqlValue, Statement } from '../driver';
+import { rowsById, type Reader } from '../reader';
+import { storedOf } from '../recordRows';
+import { bothSides, changesOf, type Change, type Projection } from './projection';
+
+const PREVIEW_MAX_CHARS = 160;
+/** Bounds the memory that renaming a label on thousands of bits takes. */
+const BITS_PER_STEP = 500;
+
+async function affectedBitIds(changes: Change[], db: Reader): Promise<string[]> {
+  const renamedLabelIds = changesOf(changes, 'label')
+    .filter(
+      ({ before, after }) =>
+        before?.data?.name !== after.data?.name || before?.deleted !== after.deleted,
+    )
+    .map(({ after }) => after.id);
+  const relabelled = renamedLabelIds.length > 0 ? await db.referring('bit', renamedLabelIds) : [];
+  return [
+    ...new Set([
+      ...changesOf(changes, 'bit').map(({ after }) => after.id),
+      ...changesOf(changes, 'version')
+        .flatMap(bothSides)
+        .map((version) => version.bitId),
+      ...changesOf(changes, 'show')
+        .flatMap(bothSides)
+        .flatMap((show) => show.snapshot.flatMap(({ bitId }) => bitId ?? [])),
+      ...relabelled.map((bit) => bit.id),
+    ]),
+  ];
+}
+
+async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]> {
+  const bitRecords = await rowsById(db.sql, 'bit', bitIds);
+  const numbers = new Map(bitRecords.map((row) => [row.id, row.n]));
+  const bits = storedOf<'bit'>(bitRecords).filter((bit) => !bit.deleted);
+  const versionsByBit = groupBy(await db.referring('version', bitIds), ({ bitId }) => bitId);
+  const labels = await db.getMany('label', [...new Set(bits.flatMap((bit) => bit.labelIds))]);
+  const records = trackRecords(await db.referring('show', bitIds));
+  const wordsPerMinute = await readPace(db);
+
+  const rows: SqlValue[][] = [];
+  const documents: SqlValue[][] = [];
+  for (const bit of bits) {
+    const versions = versionsByBit.get(bit.id) ?? [];
+    const version = shownVersion(bit, versions);
+    // A synced bit can arrive before its text. It is listed once that is here.
+    if (!version) continue;
+    const n = numbers.get(bit.id) ?? null;
+    const title = displayTitle(bit.title, version.body);
+    const words = countSpokenWords(version.body);
+    const record = records[bit.id] ?? NO_RATINGS;
+    const afterTitle = bit.title.trim() ? version.body : version.body.replace(/\S.*/, '');
+    rows.push([
+      n,
+      bit.id,
+      version.id,
+      title,
+      foldForSearch(title),
+      shorten(afterTitle.trim().slice(0, 400).replace(/\s+/g, ' '), PREVIEW_MAX_CHARS),
+      bit.status,
+      JSON.stringify(bit.labelIds),
+      bit.callbackToBitId,
+      words,
+      version.targetSec,
+      lengthOf({ words, targetSec: version.targetSec }, wordsPerMinute).seconds,
+      record.count,
+      record.mean,
+      bit.createdAt,
+      bit.updatedAt,
+    ]);
+    const texts = [
+      bit.title,
+      bit.cue,
+      bit.notes,
+      ...bit.labelIds.flatMap((id) => {
+        const label = labels.get(id);
+        return label && !label.deleted ? label.name : [];
+      }),
+      ...versions.flatMap(({ body, spans }) => [
+        body,
+        ...spans.flatMap((span) => span.alternates.map(({ text }) => text)),
+      ]),
+    ];
+    documents.push([n, foldForSearch(texts.join('\n'))]);
+  }
+  const stale = bitRecords.map((row) => [row.n]);
+  return [
+    { sql: 'DELETE FROM bit_rows WHERE n = ?', rows: stale },
+    { sql: 'DELETE FROM bit_search WHERE rowid = ?', rows: stale },
+    { sql: 'INSERT INTO bit_rows VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', rows },
+    { sql: 'INSERT INTO bit_search (rowid, text) VALUES (?, ?)', rows: documents },
+  ];
+}
+
+async function estimatesAtNewPace(db: Reader): Promise<Statement> {
+  const wordsPerMinute = await readPace(db);
+  const estimated = await db.sql<{ n: number; words: number }>(
+    'SELECT n, words FROM bit_rows WHERE target_sec IS NULL',
+  );
+  return {
+    sql: 'UPDATE bit_rows SET seconds = ? WHERE n = ?',
+    rows: estimated.map(({ n, words }) => [
+      lengthOf({ words, targetSec: null }, wordsPerMinute).seconds,
+      n,
+    ]),
+  };
+}
+
+/** One list row and one search document for each live bit. */
+export const bitRows: Projection = {
+  revision: 1,
+  tables: {
+    bit_rows: `CREATE TABLE bit_rows (
+      n INTEGER PRIMARY KEY, id TEXT NOT NULL, version_id TEXT NOT NULL,
+      title TEXT NOT NULL, sort_title TEXT NOT NULL, preview TEXT NOT NULL,
+      status TEXT NOT NULL, label_ids TEXT NOT NULL, callback_to TEXT,
+      words INTEGER NOT NULL, target_sec INTEGER, seconds INTEGER NOT NULL,
+      rating_count INTEGER NOT NULL, rating_mean REAL,
+      created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL
+    );
+    CREATE INDEX bit_rows_updated ON bit_rows (updated_at)`,
+    bit_search: `CREATE VIRTUAL TABLE bit_search USING fts5 (
+      text, content = '', contentless_delete = 1
+    )`,
+  },
+  async update(changes, db, run) {
+    for (const bitIds of inChunks(await affectedBitIds(changes, db), BITS_PER_STEP)) {
+      await run(await statementsFor(bitIds, db));
+    }
+    if (changesOf(changes, 'pace').length > 0) await run([await estimatesAtNewPace(db)]);
+  },
+};

@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import { createServices } from './createServices';
+import { openDriver } from './db/openDriver';
+import type { Services } from './services';
+
+const UNMOUNT_WAIT_MS = 100;
+
+interface Options {
+  /** "Use here": take the notebook from the tab that has it. */
+  takeOver: boolean;
+  /** Another tab is taking the notebook. Stop showing it: these services are about to close. */
+  onTakenOver: () => void;
+}
+
+/** Opens the device's notebook. `storageFailureOf` names the cause when it fails. */
+export function openServices({ takeOver, onTakenOver }: Options): Promise<Services> {
+  async function handOver() {
+    const services = await opening;
+    onTakenOver();
+    // Screens save as they unmount, and their writes must be queued before the close.
+    setTimeout(() => void services.notebook.close(), UNMOUNT_WAIT_MS);
+  }
+  const opening: Promise<Services> = openDriver({ takeOver, onWantedElsewhere: handOver }).then(
+    (driver) =>
+      createServices(driver, { now: Date.now, newId: randomUUID }).catch(async (error: unknown) => {
+        await driver.close();
+        throw error;
+      }),
+  );
+  return opening;
+}

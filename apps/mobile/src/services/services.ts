@@ -1,0 +1,7 @@
+import type { Notebook } from './db/notebook';
+import type { Environment } from './db/transaction';
+
+/** All that the store is given. A test makes a second device by making a second one of these. */
+export interface Services extends Environment {
+  notebook: Notebook;
+}

@@ -1,0 +1,31 @@
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { createServices } from '@/services/createServices';
+import type { SqlDriver } from '@/services/db/driver';
+import { wasmDriver } from '@/services/db/wasmDriver';
+import type { Services } from '@/services/services';
+
+export interface TestDevice extends Services {
+  driver: SqlDriver;
+  /** The wall clock, for a test to move. Each reading adds a millisecond. */
+  clock: { now: number };
+  /** The same storage, opened as at a new launch. */
+  relaunch(): Promise<TestDevice>;
+}
+
+export function memoryDriver(): SqlDriver {
+  const { sqlite3 } = globalThis as unknown as { sqlite3: Sqlite3Static };
+  return wasmDriver(new sqlite3.oo1.DB(':memory:'));
+}
+
+let idsGiven = 0;
+/** Counted, so that a seeded run repeats exactly. */
+const newId = () => `id-${String(++idsGiven).padStart(12, '0')}`;
+
+/** The real services on real, in-memory SQLite. */
+export async function testDevice(
+  driver = memoryDriver(),
+  clock = { now: Date.UTC(2027, 0, 6, 12) },
+): Promise<TestDevice> {
+  const services = await createServices(driver, { now: () => clock.now++, newId });
+  return { ...services, driver, clock, relaunch: () => testDevice(driver, clock) };
+}
