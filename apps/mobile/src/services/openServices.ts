@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { createServices } from './createServices';
+import { openDraftStorage } from './db/openDraftStorage';
 import { openDriver } from './db/openDriver';
 import type { Services } from './services';
 
@@ -22,10 +23,12 @@ export function openServices({ takeOver, onTakenOver }: Options): Promise<Servic
   }
   const opening: Promise<Services> = openDriver({ takeOver, onWantedElsewhere: handOver }).then(
     (driver) =>
-      createServices(driver, { now: Date.now, newId: randomUUID }).catch(async (error: unknown) => {
-        await driver.close();
-        throw error;
-      }),
+      createServices(driver, { now: Date.now, newId: randomUUID }, openDraftStorage()).catch(
+        async (error: unknown) => {
+          await driver.close();
+          throw error;
+        },
+      ),
   );
   return opening;
 }

@@ -2,6 +2,7 @@ import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { createServices } from '@/services/createServices';
 import type { SqlDriver } from '@/services/db/driver';
 import { wasmDriver } from '@/services/db/wasmDriver';
+import type { DraftStorage } from '@/services/drafts/draftStore';
 import type { Services } from '@/services/services';
 
 export interface TestDevice extends Services {
@@ -17,6 +18,16 @@ export function memoryDriver(): SqlDriver {
   return wasmDriver(new sqlite3.oo1.DB(':memory:'));
 }
 
+function memoryDrafts(): DraftStorage {
+  const values = new Map<string, string>();
+  return {
+    get: (key) => values.get(key) ?? null,
+    set: (key, value) => values.set(key, value),
+    remove: (key) => values.delete(key),
+    keys: () => [...values.keys()],
+  };
+}
+
 let idsGiven = 0;
 /** Counted, so that a seeded run repeats exactly. */
 const newId = () => `id-${String(++idsGiven).padStart(12, '0')}`;
@@ -25,7 +36,8 @@ const newId = () => `id-${String(++idsGiven).padStart(12, '0')}`;
 export async function testDevice(
   driver = memoryDriver(),
   clock = { now: Date.UTC(2027, 0, 6, 12) },
+  drafts = memoryDrafts(),
 ): Promise<TestDevice> {
-  const services = await createServices(driver, { now: () => clock.now++, newId });
-  return { ...services, driver, clock, relaunch: () => testDevice(driver, clock) };
+  const services = await createServices(driver, { now: () => clock.now++, newId }, drafts);
+  return { ...services, driver, clock, relaunch: () => testDevice(driver, clock, drafts) };
 }
