@@ -1,0 +1,3 @@
+import { serveSite } from '../../scripts/lib/serve.mjs';
+
+await serveSite(Number(process.argv[2]));

@@ -1,0 +1,47 @@
+// Draws the app's mark, a microphone before a page, and writes each file that the platforms need.
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { chromium } from '@playwright/test';
+import { ensureChromium } from './lib/chromium.mjs';
+import { APP } from './lib/project.mjs';
+
+const NIGHT = '#0E0D10';
+const GOLD = '#FFD166';
+const OCHRE = '#C58B1B';
+const SIZE_PX = 1024;
+
+const HEAD = '<rect x="53" y="35" width="18" height="29" rx="9"/>';
+const STAND = '<path d="M47 55a15 15 0 0 0 30 0M62 70v10M54 80h16" fill="none"/>';
+
+// The gap around the microphone is cut out, not painted, so the mark works as a one-colour shape.
+const MARK = `
+  <mask id="gap"><rect width="100" height="100" fill="#fff"/>
+    <g stroke="#000" stroke-width="11">${HEAD}${STAND}<circle cx="62" cy="55" r="14"/></g></mask>
+  <mask id="grille"><rect width="100" height="100" fill="#fff"/>
+    <path d="M52 45h8M52 51h8" stroke="#000" stroke-width="2.4"/></mask>
+  <g mask="url(#gap)" fill="none" stroke="${OCHRE}" stroke-width="4">
+    <rect x="22" y="19" width="42" height="55" rx="6"/><path d="M31 31h20M31 41h12M31 51h7"/></g>
+  <g mask="url(#grille)" fill="${GOLD}">${HEAD}</g>
+  <g stroke="${GOLD}" stroke-width="4">${STAND}</g>`;
+
+/** @param {{ scale: number, ground?: string }} drawing */
+const draw = ({ scale, ground = '' }) =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" stroke-linecap="round">${ground}
+  <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">${MARK}</g>\n</svg>\n`;
+
+const square = (cornerRadius = 0) =>
+  `<rect width="100" height="100" rx="${cornerRadius}" fill="${NIGHT}"/>`;
+
+writeFileSync(path.join(APP, 'public/icon.svg'), draw({ scale: 1.2, ground: square(22) }));
+
+const browser = await chromium.launch({ executablePath: await ensureChromium() });
+const page = await browser.newPage({ viewport: { width: SIZE_PX, height: SIZE_PX } });
+for (const [name, svg] of Object.entries({
+  'icon.png': draw({ scale: 1, ground: square() }),
+  // Android may crop an adaptive icon to a circle 61% as wide.
+  'mark.png': draw({ scale: 0.72 }),
+})) {
+  await page.setContent(`<body style="margin: 0; display: grid">${svg}</body>`);
+  await page.screenshot({ path: path.join(APP, 'assets', name), omitBackground: true });
+}
+await browser.close();
