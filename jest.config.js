@@ -64,7 +64,7 @@ module.exports = {
       roots: ['<rootDir>/packages', '<rootDir>/scripts'],
       cacheDirectory,
       testMatch: ['**/__tests__/**/*.test.ts'],
-      transform: { '\\.ts$': '@sucrase/jest-plugin' },
+      transform: { '\\.(ts|mjs)$': '@sucrase/jest-plugin' },
     },
     appProject('ios', '*.test.ts?(x)'),
     appProject('android', '*.platforms.test.ts?(x)'),

@@ -10,19 +10,14 @@ const GOLD = '#FFD166';
 const OCHRE = '#C58B1B';
 const SIZE_PX = 1024;
 
-const HEAD = '<rect x="53" y="35" width="18" height="29" rx="9"/>';
-const STAND = '<path d="M47 55a15 15 0 0 0 30 0M62 70v10M54 80h16" fill="none"/>';
-
-// The gap around the microphone is cut out, not painted, so the mark works as a one-colour shape.
+// The grille is cut out, not painted, so the mark also works as a one-colour shape.
 const MARK = `
-  <mask id="gap"><rect width="100" height="100" fill="#fff"/>
-    <g stroke="#000" stroke-width="11">${HEAD}${STAND}<circle cx="62" cy="55" r="14"/></g></mask>
+  <path d="M64 28v-3a6 6 0 0 0-6-6H28a6 6 0 0 0-6 6v43a6 6 0 0 0 6 6h17M31 31h20M31 41h12M31 51h7"
+    fill="none" stroke="${OCHRE}" stroke-width="4"/>
   <mask id="grille"><rect width="100" height="100" fill="#fff"/>
     <path d="M52 45h8M52 51h8" stroke="#000" stroke-width="2.4"/></mask>
-  <g mask="url(#gap)" fill="none" stroke="${OCHRE}" stroke-width="4">
-    <rect x="22" y="19" width="42" height="55" rx="6"/><path d="M31 31h20M31 41h12M31 51h7"/></g>
-  <g mask="url(#grille)" fill="${GOLD}">${HEAD}</g>
-  <g stroke="${GOLD}" stroke-width="4">${STAND}</g>`;
+  <rect x="53" y="35" width="18" height="29" rx="9" fill="${GOLD}" mask="url(#grille)"/>
+  <path d="M47 55a15 15 0 0 0 30 0M62 70v10M54 80h16" fill="none" stroke="${GOLD}" stroke-width="4"/>`;
 
 /** @param {{ scale: number, ground?: string }} drawing */
 const draw = ({ scale, ground = '' }) =>

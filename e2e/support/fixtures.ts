@@ -19,17 +19,17 @@ export const test = base.extend<Fixtures>({
     expect(faults).toEqual([]);
   },
 
-  context: async ({ context, baseURL = '', faults }, use) => {
-    watchForFaults(context, baseURL, faults);
+  context: async ({ context, baseURL, faults }, use) => {
+    watchForFaults(context, baseURL!, faults);
     await use(context);
   },
 
-  profile: async ({ playwright, launchOptions, baseURL = '', faults }, use) => {
+  profile: async ({ playwright, launchOptions, baseURL, faults }, use) => {
     const folder = await mkdtemp(path.join(tmpdir(), 'notebook-profile-'));
     const profile = new Profile(async () => {
       // Playwright adds the project's own options (size, touch, address) to every new context.
       const context = await playwright.chromium.launchPersistentContext(folder, launchOptions);
-      watchForFaults(context, baseURL, faults);
+      watchForFaults(context, baseURL!, faults);
       return context;
     });
     await use(profile);
