@@ -1,11 +1,13 @@
 import { NO_RATINGS, trackRecords } from '@notebook/domain/ratings/trackRecord';
-import { foldForSearch } from '@notebook/domain/search/fold';
+import { searchWords } from '@notebook/domain/search/fold';
+import { searchDocument } from '@notebook/domain/search/sources';
 import { displayTitle, shorten } from '@notebook/domain/text/openingLine';
 import { countSpokenWords } from '@notebook/domain/text/words';
 import { lengthOf } from '@notebook/domain/time/length';
 import { shownVersion } from '@notebook/domain/versions/shownVersion';
-import { groupBy, inChunks } from '@/utils/collections';
+import { inChunks } from '@/utils/collections';
 import { readPace } from '../../material/pace';
+import { readMaterial } from '../bitMaterial';
 import type { SqlValue, Statement } from '../driver';
 import { rowsById, type Reader } from '../reader';
 import { storedOf } from '../recordRows';
@@ -41,15 +43,13 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
   const bitRecords = await rowsById(db.sql, 'bit', bitIds);
   const numbers = new Map(bitRecords.map((row) => [row.id, row.n]));
   const bits = storedOf<'bit'>(bitRecords).filter((bit) => !bit.deleted);
-  const versionsByBit = groupBy(await db.referring('version', bitIds), ({ bitId }) => bitId);
-  const labels = await db.getMany('label', [...new Set(bits.flatMap((bit) => bit.labelIds))]);
   const records = trackRecords(await db.referring('show', bitIds));
   const wordsPerMinute = await readPace(db);
 
   const rows: SqlValue[][] = [];
   const documents: SqlValue[][] = [];
-  for (const bit of bits) {
-    const versions = versionsByBit.get(bit.id) ?? [];
+  const titles: SqlValue[][] = [];
+  for (const { bit, versions, sources } of await readMaterial(db, bits)) {
     const version = shownVersion(bit, versions);
     // A synced bit can arrive before its text. It is listed once that is here.
     if (!version) continue;
@@ -63,7 +63,7 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
       bit.id,
       version.id,
       title,
-      foldForSearch(title),
+      searchWords(title).join(' '),
       shorten(afterTitle.trim().slice(0, 400).replace(/\s+/g, ' '), PREVIEW_MAX_CHARS),
       bit.status,
       JSON.stringify(bit.labelIds),
@@ -76,27 +76,17 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
       bit.createdAt,
       bit.updatedAt,
     ]);
-    const texts = [
-      bit.title,
-      bit.cue,
-      bit.notes,
-      ...bit.labelIds.flatMap((id) => {
-        const label = labels.get(id);
-        return label && !label.deleted ? label.name : [];
-      }),
-      ...versions.flatMap(({ body, spans }) => [
-        body,
-        ...spans.flatMap((span) => span.alternates.map(({ text }) => text)),
-      ]),
-    ];
-    documents.push([n, foldForSearch(texts.join('\n'))]);
+    documents.push([n, searchDocument(sources.map(({ text }) => text))]);
+    titles.push([n, searchDocument([title, bit.cue])]);
   }
   const stale = bitRecords.map((row) => [row.n]);
   return [
     { sql: 'DELETE FROM bit_rows WHERE n = ?', rows: stale },
     { sql: 'DELETE FROM bit_search WHERE rowid = ?', rows: stale },
+    { sql: 'DELETE FROM bit_title_search WHERE rowid = ?', rows: stale },
     { sql: 'INSERT INTO bit_rows VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', rows },
     { sql: 'INSERT INTO bit_search (rowid, text) VALUES (?, ?)', rows: documents },
+    { sql: 'INSERT INTO bit_title_search (rowid, text) VALUES (?, ?)', rows: titles },
   ];
 }
 
@@ -126,9 +116,13 @@ export const bitRows: Projection = {
       rating_count INTEGER NOT NULL, rating_mean REAL,
       created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL
     );
-    CREATE INDEX bit_rows_updated ON bit_rows (updated_at)`,
+    CREATE INDEX bit_rows_updated ON bit_rows (updated_at);
+    CREATE INDEX bit_rows_figures ON bit_rows (n, status, seconds, updated_at, rating_mean)`,
     bit_search: `CREATE VIRTUAL TABLE bit_search USING fts5 (
-      text, content = '', contentless_delete = 1
+      text, content = '', contentless_delete = 1, tokenize = 'ascii'
+    )`,
+    bit_title_search: `CREATE VIRTUAL TABLE bit_title_search USING fts5 (
+      text, content = '', contentless_delete = 1, tokenize = 'ascii'
     )`,
   },
   async update(changes, db, run) {

@@ -1,0 +1,45 @@
+import type { BitStatus } from '@notebook/domain/records/bit';
+import { isSearch, parseQuery, type Term } from '@notebook/domain/search/query';
+import type { SqlValue } from './driver';
+
+export const BIT_SORTS = ['edited', 'created', 'title', 'length', 'rating'] as const;
+export type BitSort = (typeof BIT_SORTS)[number];
+
+export interface BitFilter {
+  query: string;
+  /** A bit must have all of them. */
+  labelIds: string[];
+  status: BitStatus | null;
+  /** With the default, `edited`, a search lists its best matches first. */
+  sort: BitSort;
+}
+
+export const ALL_BITS: BitFilter = { query: '', labelIds: [], status: null, sort: 'edited' };
+
+/** Folded words hold no punctuation, so what the user types is never FTS syntax. */
+export const matchExpression = (terms: Term[]) =>
+  terms.map(({ words, open }) => `"${words.join(' ')}"${open ? '*' : ''}`).join(' ') || '""';
+
+/** `FROM … WHERE …` for the bits that pass a filter, with their rows as `b`. */
+export function matchingBits({ query, labelIds, status }: BitFilter) {
+  const conditions = ['TRUE'];
+  const params: SqlValue[] = [];
+  const need = (condition: string, value: SqlValue) => {
+    conditions.push(condition);
+    params.push(value);
+  };
+  const searching = isSearch(query);
+  if (searching) need('bit_search MATCH ?', matchExpression(parseQuery(query)));
+  if (status) need('b.status = ?', status);
+  for (const id of labelIds) {
+    // The plus keeps SQLite from running the search once for each labelled bit.
+    need(
+      `${searching ? '+' : ''}b.n IN (SELECT n FROM refs WHERE kind = 'bit' AND target = ?)`,
+      id,
+    );
+  }
+  const tables = searching
+    ? 'bit_search CROSS JOIN bit_rows b INDEXED BY bit_rows_figures ON b.n = bit_search.rowid'
+    : 'bit_rows b';
+  return { from: `FROM ${tables} WHERE ${conditions.join(' AND ')}`, params };
+}

@@ -1,0 +1,171 @@
+import { TARGET_MAX_SEC } from '@notebook/domain/limits';
+import type { TrackRecord } from '@notebook/domain/ratings/trackRecord';
+import type { BitStatus } from '@notebook/domain/records/bit';
+import { locateHit, type Hit } from '@notebook/domain/search/hit';
+import { isSearch, parseQuery } from '@notebook/domain/search/query';
+import { matchExpression, matchingBits, type BitFilter, type BitSort } from './bitFilter';
+import { readMaterial } from './bitMaterial';
+import { JSON_LIST } from './driver';
+import type { Reader } from './reader';
+
+export { ALL_BITS, BIT_SORTS, type BitFilter, type BitSort } from './bitFilter';
+
+export interface BitRow {
+  id: string;
+  /** The active version. */
+  versionId: string;
+  /** The title or opening line. Empty when the bit has neither. */
+  title: string;
+  preview: string;
+  status: BitStatus;
+  /** May name labels that have been deleted. */
+  labelIds: string[];
+  seconds: number;
+  estimated: boolean;
+  record: TrackRecord;
+  updatedAt: number;
+  /** Null outside a search. */
+  hit: Hit | null;
+}
+
+/** A stretch of the list, with the count and total time of the whole list. */
+export interface BitPage {
+  count: number;
+  totalSeconds: number;
+  offset: number;
+  rows: BitRow[];
+}
+
+const ORDERS: Record<BitSort, string> = {
+  edited: 'b.updated_at DESC, b.n DESC',
+  created: 'b.created_at DESC, b.n DESC',
+  title: 'b.sort_title, b.n',
+  length: 'b.seconds DESC, b.n DESC',
+  rating: 'b.rating_mean DESC, b.rating_count DESC, b.n DESC',
+};
+
+function orderOf({ query, sort }: BitFilter) {
+  if (!isSearch(query) || sort !== 'edited') return { by: ORDERS[sort], params: [] };
+  return {
+    by: 'b.n IN (SELECT rowid FROM bit_title_search(?)) DESC, rank, b.n DESC',
+    params: [matchExpression(parseQuery(query))],
+  };
+}
+
+async function readRows(db: Reader, numbers: number[]): Promise<BitRow[]> {
+  // One JSON value crosses from the database far faster than a dozen columns a row.
+  const rows = await db.sql<{ row: string }>(
+    `SELECT json_object(
+       'id', b.id, 'versionId', version_id, 'title', title, 'preview', preview, 'status', status,
+       'labelIds', json(label_ids), 'seconds', seconds,
+       'estimated', json(iif(target_sec IS NULL, 'true', 'false')),
+       'record', json_object('count', rating_count, 'mean', rating_mean),
+       'updatedAt', updated_at, 'hit', NULL
+     ) AS row
+     FROM json_each(?) wanted CROSS JOIN bit_rows b ON b.n = wanted.value ORDER BY wanted.key`,
+    [JSON.stringify(numbers)],
+  );
+  return rows.map(({ row }) => JSON.parse(row) as BitRow);
+}
+
+async function withHits(db: Reader, rows: BitRow[], query: string): Promise<BitRow[]> {
+  const terms = parseQuery(query);
+  const bits = await db.getMany(
+    'bit',
+    rows.map(({ id }) => id),
+  );
+  const material = await readMaterial(db, [...bits.values()]);
+  const sources = new Map(material.map(({ bit, sources }) => [bit.id, sources]));
+  return rows.map((row) => ({
+    ...row,
+    hit: locateHit(row.title, sources.get(row.id) ?? [], terms),
+  }));
+}
+
+export async function readBitPage(
+  db: Reader,
+  { filter, offset, limit }: { filter: BitFilter; offset: number; limit: number },
+): Promise<BitPage> {
+  const { from, params } = matchingBits(filter);
+  const order = orderOf(filter);
+  const [totals] = await db.sql<{ count: number; totalSeconds: number }>(
+    `SELECT count(*) AS count, total(b.seconds) AS totalSeconds ${from}`,
+    params,
+  );
+  const numbers = await db.sql<{ n: number }>(
+    `SELECT b.n ${from} ORDER BY ${order.by} LIMIT ? OFFSET ?`,
+    [...params, ...order.params, limit, offset],
+  );
+  const rows = await readRows(
+    db,
+    numbers.map(({ n }) => n),
+  );
+  return {
+    count: 0,
+    totalSeconds: 0,
+    ...totals,
+    offset,
+    rows: isSearch(filter.query) ? await withHits(db, rows, filter.query) : rows,
+  };
+}
+
+/** Every bit that passes the filter, in the list's order. */
+export async function readMatchingIds(db: Reader, filter: BitFilter): Promise<string[]> {
+  const { from, params } = matchingBits(filter);
+  const order = orderOf(filter);
+  const rows = await db.sql<{ id: string }>(`SELECT b.id ${from} ORDER BY ${order.by}`, [
+    ...params,
+    ...order.params,
+  ]);
+  return rows.map(({ id }) => id);
+}
+
+export interface FitCandidate {
+  id: string;
+  versionId: string;
+  seconds: number;
+  /** Null with no ratings. */
+  meanStars: number | null;
+  status: BitStatus;
+  callbackToBitId: string | null;
+}
+
+/**
+ * The bits that could fill a gap of `maxSeconds`: none retired, empty or too long. Of bits of one
+ * length only the best that fit together are kept (unrated as 3), as no best set needs the others.
+ * Callbacks and the bits that they call back to are always kept.
+ */
+export async function readFitCandidates(
+  db: Reader,
+  filter: BitFilter,
+  {
+    maxSeconds = TARGET_MAX_SEC,
+    exceptIds = [],
+  }: { maxSeconds?: number; exceptIds?: string[] } = {},
+): Promise<FitCandidate[]> {
+  const { from, params } = matchingBits(filter);
+  const [result] = await db.sql<{ list: string }>(
+    `WITH linked AS MATERIALIZED (SELECT n, callback_to FROM bit_rows WHERE callback_to IS NOT NULL),
+     tied AS (
+       SELECT n FROM linked
+       UNION SELECT n FROM records WHERE kind = 'bit' AND id IN (SELECT callback_to FROM linked)
+     ),
+     usable AS MATERIALIZED (
+       SELECT b.n, b.seconds, coalesce(b.rating_mean, 3) AS stars, b.n IN tied AS is_tied ${from}
+         AND b.status != 'retired' AND b.seconds BETWEEN 1 AND ?
+         AND b.n NOT IN (SELECT n FROM records WHERE kind = 'bit' AND id IN ${JSON_LIST})
+     ),
+     placed AS (
+       SELECT n, seconds, is_tied,
+         row_number() OVER (PARTITION BY seconds, is_tied ORDER BY stars DESC, n DESC) AS place
+       FROM usable
+     )
+     SELECT json_group_array(json_object(
+       'id', id, 'versionId', version_id, 'seconds', seconds, 'meanStars', rating_mean,
+       'status', status, 'callbackToBitId', callback_to
+     )) AS list
+     FROM bit_rows WHERE n IN (SELECT n FROM placed WHERE is_tied OR place * seconds <= ?)`,
+    [...params, maxSeconds, JSON.stringify(exceptIds), maxSeconds],
+  );
+  return JSON.parse(result?.list ?? '[]') as FitCandidate[];
+}

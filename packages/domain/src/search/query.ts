@@ -1,0 +1,30 @@
+import { searchWords } from './fold';
+
+/** Words that must stand together, in this order. */
+export interface Term {
+  words: string[];
+  /** The last word may go on: "airp" finds "airport". */
+  open: boolean;
+}
+
+const QUOTES = '"“”„‟«»「」＂';
+const PIECE = new RegExp(`[${QUOTES}]([^${QUOTES}]*)([${QUOTES}]?)|[^\\s${QUOTES}]+`, 'g');
+const NOT_BEGUN = new RegExp(`^[\\s#${QUOTES}]*$`);
+
+/** False while the box holds only what a search may start with, such as a quotation mark. */
+export const isSearch = (query: string) => !NOT_BEGUN.test(query);
+
+/** Every term must be found. Nothing but quotation marks has a meaning of its own. */
+export function parseQuery(query: string): Term[] {
+  const terms = new Map<string, Term>();
+  for (const { 0: piece, 1: quoted, 2: closingQuote, index } of query.matchAll(PIECE)) {
+    const words = searchWords(quoted ?? piece);
+    const last = words.at(-1);
+    if (last === undefined) continue;
+    // One letter is a whole word ("plan b", "f***") unless the user is still typing it.
+    const stillTyping = index + piece.length === query.length && /[\p{L}\p{N}]$/u.test(piece);
+    const open = !closingQuote && (last.length > 1 || stillTyping);
+    terms.set(`${words.join(' ')}/${open}`, { words, open });
+  }
+  return [...terms.values()];
+}
