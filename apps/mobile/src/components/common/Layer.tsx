@@ -1,0 +1,50 @@
+import { BlurView } from 'expo-blur';
+import { useId, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { SPACE, useTheme } from '@/theme';
+import { LayersContext, ToastStack } from './ToastStack';
+import { TopWindow, type TopWindowProps } from './TopWindow';
+
+const BLUR_INTENSITY = 20;
+
+/** What sheets and dialogs stand on: a backdrop, and the room above the keyboard. */
+export function Layer({ label, onDismiss, children }: TopWindowProps) {
+  const id = useId();
+  const { colors, scheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const enter = useRequiredContext(LayersContext, 'FeedbackProvider');
+  useLayoutEffect(() => enter(id), [enter, id]);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return (
+    <TopWindow label={label} onDismiss={onDismiss}>
+      <GestureHandlerRootView style={styles.fill}>
+        <BlurView intensity={BLUR_INTENSITY} tint={scheme} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="backdrop"
+          onPress={onDismiss}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.room, { paddingTop: insets.top + SPACE.md }]}
+        >
+          <View style={styles.room}>{children}</View>
+        </KeyboardAvoidingView>
+        <ToastStack layerId={id} />
+      </GestureHandlerRootView>
+    </TopWindow>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  room: { flex: 1, pointerEvents: 'box-none' },
+});

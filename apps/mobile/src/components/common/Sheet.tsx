@@ -1,0 +1,170 @@
+import { useEffect, useRef, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modalize } from 'react-native-modalize';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { CORNER, SPACE, useStyles, type Theme } from '@/theme';
+import { Layer } from './Layer';
+
+const OPEN_MS = 220;
+const CLOSE_MS = 140;
+const WIDTH_PT = 560;
+/** How much of the window a list takes, leaving room for the title and footer. */
+const LIST_SHARE = 0.7;
+
+export interface SheetProps {
+  open: boolean;
+  /** The user has dismissed it: set `open` to false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Stays in view under the title: a search box, a running total. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** A tall, unpadded body that does not scroll, for a FlashList. */
+  list?: boolean;
+  /** No side padding, for rows that bring their own. */
+  flush?: boolean;
+  maxWidth?: number;
+  children?: ReactNode;
+  testID?: string;
+}
+
+/** Its content is mounted only while it is open. */
+export function Sheet({ open, ...rest }: SheetProps) {
+  return open ? <OpenSheet {...rest} /> : null;
+}
+
+function OpenSheet(props: Omit<SheetProps, 'open'>) {
+  const panel = useRef<Modalize>(null);
+  const dismiss = () => panel.current?.close();
+  return (
+    <Layer label={props.title} onDismiss={dismiss}>
+      <Panel {...props} panel={panel} dismiss={dismiss} />
+    </Layer>
+  );
+}
+
+interface PanelProps extends Omit<SheetProps, 'open'> {
+  panel: React.RefObject<Modalize | null>;
+  dismiss: () => void;
+}
+
+function Panel({ panel, dismiss, list, flush, children, maxWidth = WIDTH_PT, ...sheet }: PanelProps) {
+  const { t } = useTranslation();
+  const styles = useStyles(makeStyles);
+  const wide = useIsWide();
+  const still = useReducedMotion();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  // Modalize calls the handler that it held when closing began, even after unmounting.
+  const onClose = useRef<(() => void) | null>(null);
+  useEffect(() => {
+    onClose.current = sheet.onClose;
+    return () => {
+      onClose.current = null;
+    };
+  });
+  useEffect(() => panel.current?.open(), [panel]);
+
+  const body = list
+    ? { customRenderer: <ListBody height={height * LIST_SHARE} content={children} /> }
+    : {
+        children: <View style={flush ? undefined : styles.padded}>{children}</View>,
+        scrollViewProps: { keyboardShouldPersistTaps: 'handled' as const },
+      };
+  return (
+    <Modalize
+      ref={panel}
+      {...body}
+      adjustToContentHeight
+      disableScrollIfPossible={false}
+      avoidKeyboardLikeIOS={false}
+      withOverlay={false}
+      // Dragging the sheet would fight a list's scrolling, and a mouse selecting text.
+      panGestureEnabled={!list && !wide}
+      withHandle={!list && !wide}
+      handlePosition="inside"
+      openAnimationConfig={{ timing: { duration: still ? 0 : OPEN_MS } }}
+      closeAnimationConfig={{ timing: { duration: still ? 0 : CLOSE_MS } }}
+      onClosed={() => onClose.current?.()}
+      handleStyle={styles.handle}
+      childrenStyle={styles.shrinks}
+      modalStyle={[styles.panel, wide && styles.floating, { maxWidth }]}
+      HeaderComponent={
+        <View testID={sheet.testID} style={styles.header}>
+          <View style={styles.titleRow}>
+            <View style={styles.titles}>
+              <AppText role="heading" aria-level={2} variant="sheetTitle" numberOfLines={2}>
+                {sheet.title}
+              </AppText>
+              {!!sheet.subtitle && <AppText tone="second">{sheet.subtitle}</AppText>}
+            </View>
+            <IconButton
+              icon="close"
+              variant="chip"
+              label={t('close')}
+              testID="sheet-close"
+              onPress={dismiss}
+            />
+          </View>
+          {sheet.header}
+        </View>
+      }
+      FooterComponent={
+        <View style={{ paddingBottom: SPACE.lg + insets.bottom }}>
+          {sheet.footer && <View style={styles.footer}>{sheet.footer}</View>}
+        </View>
+      }
+    />
+  );
+}
+
+interface ListBodyProps {
+  height: number;
+  content: ReactNode;
+  ref?: Ref<View>;
+}
+
+/** Modalize hands its renderer the props of a scroll view, which a plain view must not get. */
+function ListBody({ height, content, ref }: ListBodyProps) {
+  return (
+    <View ref={ref} collapsable={false} style={{ height, flexShrink: 1 }}>
+      {content}
+    </View>
+  );
+}
+
+const makeStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    panel: {
+      width: '100%',
+      flexShrink: 1,
+      alignSelf: 'center',
+      borderTopLeftRadius: CORNER.sheet,
+      borderTopRightRadius: CORNER.sheet,
+      backgroundColor: colors.card,
+    },
+    floating: {
+      marginBottom: 'auto',
+      borderRadius: CORNER.sheet,
+      borderWidth: 1,
+      borderColor: colors.outline,
+    },
+    handle: { width: 38, height: 4, backgroundColor: colors.outline },
+    shrinks: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto' },
+    header: {
+      gap: SPACE.sm,
+      paddingTop: SPACE.gutter,
+      paddingBottom: SPACE.sm,
+      paddingHorizontal: SPACE.gutter,
+    },
+    titleRow: { flexDirection: 'row', alignItems: 'flex-start', marginEnd: -SPACE.xs },
+    titles: { flex: 1, gap: 2, paddingTop: 7 },
+    padded: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+    footer: { gap: SPACE.sm, paddingTop: SPACE.md, paddingHorizontal: SPACE.gutter },
+  });

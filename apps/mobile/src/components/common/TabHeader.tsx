@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { SPACE, TARGET_PT } from '@/theme';
+
+interface TabHeaderProps {
+  title: string;
+  /** A figures line under the title: text, or a node of your own. */
+  subtitle?: ReactNode;
+  /** Icon buttons at the end. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <AppText role="heading" aria-level={1} variant="tabTitle" style={styles.title}>
+          {title}
+        </AppText>
+        {children}
+      </View>
+      {typeof subtitle === 'string' ? (
+        <AppText variant="figures" tone="accent">
+          {subtitle}
+        </AppText>
+      ) : (
+        subtitle
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACE.sm, paddingBottom: SPACE.md, paddingHorizontal: SPACE.gutter },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET_PT, marginEnd: -SPACE.xs },
+  title: { flex: 1 },
+});

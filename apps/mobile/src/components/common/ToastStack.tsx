@@ -1,0 +1,95 @@
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Entrance } from '@/components/ui/Entrance';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { TONE_ICONS } from '@/components/ui/Notice';
+import { useAttempt } from '@/hooks/useAttempt';
+import type { ToastRequest } from '@/hooks/useToast';
+import { CORNER, SHADOW, SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
+
+export type Toast = ToastRequest & { id: number };
+
+interface ShownToasts {
+  toasts: Toast[];
+  dismiss: (id: number) => void;
+  topLayerId?: string;
+}
+
+export const ShownToastsContext = createContext<ShownToasts | null>(null);
+/** Registers an open sheet or dialog, and returns the way to leave. */
+export const LayersContext = createContext<((id: string) => () => void) | null>(null);
+
+/** Mounted at the root and in every layer. Only the topmost draws, so Undo is always in reach. */
+export function ToastStack({ layerId }: { layerId?: string }) {
+  const styles = useStyles(makeStyles);
+  const insets = useSafeAreaInsets();
+  const shown = useContext(ShownToastsContext);
+  if (!shown || shown.topLayerId !== layerId) return null;
+  return (
+    <View aria-live="polite" style={[styles.stack, { top: insets.top + SPACE.sm }]}>
+      {shown.toasts.map((toast) => (
+        <ToastCard key={toast.id} toast={toast} onDismiss={() => shown.dismiss(toast.id)} />
+      ))}
+    </View>
+  );
+}
+
+function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles(makeStyles);
+  const attempt = useAttempt();
+  const tone = toast.tone ?? 'good';
+  const tint = useTheme().tones[tone];
+  const action = toast.onUndo ? { label: t('undo'), onPress: toast.onUndo } : toast.action;
+  return (
+    <Entrance fromY={-28} testID="toast" style={styles.card}>
+      <Icon name={TONE_ICONS[tone]} size={18} color={tint.text} />
+      <AppText variant="control" numberOfLines={4} style={styles.message}>
+        {toast.message}
+      </AppText>
+      {action && (
+        <Button
+          variant="quiet"
+          label={action.label}
+          testID="toast-action"
+          onPress={() => {
+            onDismiss();
+            void attempt(action.onPress);
+          }}
+        />
+      )}
+      <IconButton icon="close" label={t('dismiss')} onPress={onDismiss} />
+    </Entrance>
+  );
+}
+
+const makeStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    // Clear of the Back button, which is what a thumb most often wants while a toast shows.
+    stack: {
+      position: 'absolute',
+      start: TARGET_PT + SPACE.lg,
+      end: TARGET_PT + SPACE.lg,
+      zIndex: 10_000,
+      alignItems: 'center',
+      gap: SPACE.sm,
+      pointerEvents: 'box-none',
+    },
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      maxWidth: '100%',
+      paddingStart: SPACE.md,
+      borderRadius: CORNER.card,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.card,
+      boxShadow: SHADOW.toast,
+    },
+    message: { flexShrink: 1, maxWidth: 420, padding: SPACE.sm },
+  });

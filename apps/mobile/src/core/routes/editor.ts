@@ -1,0 +1,4 @@
+import type { Route } from './route';
+
+/** These open on whichever tab is showing, so Back returns to the same place. */
+export const EDITOR_ROUTES: Route[] = [];

@@ -1,0 +1,4 @@
+import type { Route } from './route';
+
+/** The first is the tab's root. */
+export const LIBRARY_ROUTES: Route[] = [];

@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ConfirmRequest {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  /** For what cannot be undone: this word must be typed first. */
+  typeToConfirm?: string;
+}
+
+export const ConfirmContext = createContext<((request: ConfirmRequest) => Promise<boolean>) | null>(
+  null,
+);
+
+export const useConfirm = () => useRequiredContext(ConfirmContext, 'FeedbackProvider');

@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+
+/** How long accepted text stands in for the saved value. If the save fails, the old one returns. */
+const SETTLE_MS = 1_500;
+
+export type Verdict = { accepted: string } | { refused: string };
+
+/**
+ * Text typed over a saved value. `submit` judges and saves it, once, on Enter, blur or unmount.
+ * Refused text stays in the field with its error.
+ */
+export function useDraft(saved: string, submit: (text: string) => Verdict) {
+  const [draft, setDraft] = useState<string | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  const [saving, setSaving] = useState<{ text: string; over: string } | null>(null);
+  if (saving && saving.over !== saved) setSaving(null);
+  const unsent = useRef<string | null>(null);
+  const latestSubmit = useRef(submit);
+
+  useEffect(() => {
+    latestSubmit.current = submit;
+  });
+  useEffect(
+    () => () => {
+      if (unsent.current !== null) latestSubmit.current(unsent.current);
+    },
+    [],
+  );
+  useEffect(() => {
+    if (!saving) return;
+    const timer = setTimeout(() => setSaving(null), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [saving]);
+
+  function commit() {
+    if (unsent.current === null) return;
+    const verdict = submit(unsent.current);
+    unsent.current = null;
+    if ('refused' in verdict) return setError(verdict.refused);
+    setDraft(null);
+    setSaving({ text: verdict.accepted, over: saved });
+  }
+
+  function onChangeText(text: string) {
+    unsent.current = text;
+    setDraft(text);
+    setError(null);
+  }
+
+  const value = draft ?? saving?.text ?? saved;
+  return {
+    draft,
+    error,
+    inputProps: { value, onChangeText, onBlur: commit, onSubmitEditing: commit },
+  };
+}

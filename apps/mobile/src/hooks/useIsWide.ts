@@ -1,0 +1,20 @@
+import { useSyncExternalStore } from 'react';
+import { Dimensions } from 'react-native';
+
+/** A tablet held upright. */
+const WIDE_FROM_PT = 768;
+/** A phone on its side is wide enough, but too low for a rail and two panes. */
+const TALL_FROM_PT = 480;
+const DESKTOP_FROM_PT = 1_000;
+
+function subscribe(onChange: () => void) {
+  const subscription = Dimensions.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function isWide() {
+  const { width, height } = Dimensions.get('window');
+  return width >= WIDE_FROM_PT && (height >= TALL_FROM_PT || width >= DESKTOP_FROM_PT);
+}
+
+export const useIsWide = () => useSyncExternalStore(subscribe, isWide);

@@ -1,0 +1,14 @@
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ToastRequest {
+  message: string;
+  tone?: 'good' | 'neutral' | 'bad';
+  /** Adds an Undo button. If it rejects, the failure is shown. */
+  onUndo?: () => unknown;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export const ToastContext = createContext<((toast: ToastRequest) => void) | null>(null);
+
+export const useToast = () => useRequiredContext(ToastContext, 'FeedbackProvider');

@@ -1,0 +1,24 @@
+/** Every screen and what it is opened with. `useNavigation()` is typed by this. */
+export type RouteParams = {
+  Library: undefined;
+  Capture: { text?: string } | undefined;
+  Bit: { bitId: string; versionId?: string; query?: string; isNew?: boolean };
+  Sets: undefined;
+  Set: { setId: string };
+  Settings: undefined;
+  Trash: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+
+export interface ScreenProps<Name extends RouteName> {
+  route: { key: string; name: Name; params: RouteParams[Name] };
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged, not declared
+    interface RootParamList extends RouteParams {}
+  }
+}
