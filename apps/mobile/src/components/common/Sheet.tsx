@@ -54,7 +54,15 @@ interface PanelProps extends Omit<SheetProps, 'open'> {
   dismiss: () => void;
 }
 
-function Panel({ panel, dismiss, list, flush, children, maxWidth = WIDTH_PT, ...sheet }: PanelProps) {
+function Panel({
+  panel,
+  dismiss,
+  list,
+  flush,
+  children,
+  maxWidth = WIDTH_PT,
+  ...sheet
+}: PanelProps) {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const wide = useIsWide();

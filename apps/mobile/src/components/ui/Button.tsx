@@ -1,5 +1,13 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { CONTROL_HEIGHT_PT, CORNER, SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
+import {
+  CONTROL_HEIGHT_PT,
+  CORNER,
+  SPACE,
+  TARGET_PT,
+  useStyles,
+  useTheme,
+  type Theme,
+} from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import type { Ink } from './ink';

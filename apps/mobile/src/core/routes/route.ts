@@ -16,8 +16,7 @@ interface RouteOf<Name extends RouteName> {
    * `{ load: () => import('…').then((file) => file.SetScreen) }`.
    */
   screen:
-    | ComponentType<ScreenProps<Name>>
-    | { load: () => Promise<ComponentType<ScreenProps<Name>>> };
+    ComponentType<ScreenProps<Name>> | { load: () => Promise<ComponentType<ScreenProps<Name>>> };
   /** When wide, takes the list's room too, always or below this window width. */
   fullWidth?: boolean | number;
   /** On a tab's first screen: what stands beside its list, when wide, until something is opened. */
