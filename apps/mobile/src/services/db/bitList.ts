@@ -3,8 +3,9 @@ import type { TrackRecord } from '@notebook/domain/ratings/trackRecord';
 import type { BitStatus } from '@notebook/domain/records/bit';
 import { locateHit, type Hit } from '@notebook/domain/search/hit';
 import { isSearch, parseQuery } from '@notebook/domain/search/query';
-import { matchExpression, matchingBits, type BitFilter, type BitSort } from './bitFilter';
+import { matchingBits, type BitFilter } from './bitFilter';
 import { readMaterial } from './bitMaterial';
+import { readOrder, type Stretch, type Totals } from './bitOrder';
 import { JSON_LIST } from './driver';
 import type { Reader } from './reader';
 
@@ -29,28 +30,14 @@ export interface BitRow {
 }
 
 /** A stretch of the list, with the count and total time of the whole list. */
-export interface BitPage {
-  count: number;
-  totalSeconds: number;
+export interface BitPage extends Totals {
+  filter: BitFilter;
   offset: number;
   rows: BitRow[];
 }
 
-const ORDERS: Record<BitSort, string> = {
-  edited: 'b.updated_at DESC, b.n DESC',
-  created: 'b.created_at DESC, b.n DESC',
-  title: 'b.sort_title, b.n',
-  length: 'b.seconds DESC, b.n DESC',
-  rating: 'b.rating_mean DESC, b.rating_count DESC, b.n DESC',
-};
-
-function orderOf({ query, sort }: BitFilter) {
-  if (!isSearch(query) || sort !== 'edited') return { by: ORDERS[sort], params: [] };
-  return {
-    by: 'b.n IN (SELECT rowid FROM bit_title_search(?)) DESC, rank, b.n DESC',
-    params: [matchExpression(parseQuery(query))],
-  };
-}
+const IN_GIVEN_ORDER =
+  'FROM json_each(?) wanted CROSS JOIN bit_rows b ON b.n = wanted.value ORDER BY wanted.key';
 
 async function readRows(db: Reader, numbers: number[]): Promise<BitRow[]> {
   // One JSON value crosses from the database far faster than a dozen columns a row.
@@ -62,7 +49,7 @@ async function readRows(db: Reader, numbers: number[]): Promise<BitRow[]> {
        'record', json_object('count', rating_count, 'mean', rating_mean),
        'updatedAt', updated_at, 'hit', NULL
      ) AS row
-     FROM json_each(?) wanted CROSS JOIN bit_rows b ON b.n = wanted.value ORDER BY wanted.key`,
+     ${IN_GIVEN_ORDER}`,
     [JSON.stringify(numbers)],
   );
   return rows.map(({ row }) => JSON.parse(row) as BitRow);
@@ -82,40 +69,24 @@ async function withHits(db: Reader, rows: BitRow[], query: string): Promise<BitR
   }));
 }
 
-export async function readBitPage(
-  db: Reader,
-  { filter, offset, limit }: { filter: BitFilter; offset: number; limit: number },
-): Promise<BitPage> {
-  const { from, params } = matchingBits(filter);
-  const order = orderOf(filter);
-  const [totals] = await db.sql<{ count: number; totalSeconds: number }>(
-    `SELECT count(*) AS count, total(b.seconds) AS totalSeconds ${from}`,
-    params,
-  );
-  const numbers = await db.sql<{ n: number }>(
-    `SELECT b.n ${from} ORDER BY ${order.by} LIMIT ? OFFSET ?`,
-    [...params, ...order.params, limit, offset],
-  );
-  const rows = await readRows(
-    db,
-    numbers.map(({ n }) => n),
-  );
+export async function readBitPage(db: Reader, stretch: Stretch): Promise<BitPage> {
+  const { filter, offset } = stretch;
+  const { numbers, ...totals } = await readOrder(db, stretch);
+  const rows = await readRows(db, numbers);
+  const { query } = filter;
   return {
-    count: 0,
-    totalSeconds: 0,
     ...totals,
+    filter,
     offset,
-    rows: isSearch(filter.query) ? await withHits(db, rows, filter.query) : rows,
+    rows: isSearch(query) ? await withHits(db, rows, query) : rows,
   };
 }
 
 /** Every bit that passes the filter, in the list's order. */
 export async function readMatchingIds(db: Reader, filter: BitFilter): Promise<string[]> {
-  const { from, params } = matchingBits(filter);
-  const order = orderOf(filter);
-  const rows = await db.sql<{ id: string }>(`SELECT b.id ${from} ORDER BY ${order.by}`, [
-    ...params,
-    ...order.params,
+  const { numbers } = await readOrder(db, { filter, offset: 0, limit: Number.MAX_SAFE_INTEGER });
+  const rows = await db.sql<{ id: string }>(`SELECT b.id ${IN_GIVEN_ORDER}`, [
+    JSON.stringify(numbers),
   ]);
   return rows.map(({ id }) => id);
 }

@@ -8,7 +8,7 @@ import { shownVersion } from '@notebook/domain/versions/shownVersion';
 import { inChunks } from '@/utils/collections';
 import { readPace } from '../../material/pace';
 import { readMaterial } from '../bitMaterial';
-import type { SqlValue, Statement } from '../driver';
+import { JSON_LIST, type SqlValue, type Statement } from '../driver';
 import { rowsById, type Reader } from '../reader';
 import { storedOf } from '../recordRows';
 import { bothSides, changesOf, type Change, type Projection } from './projection';
@@ -40,7 +40,8 @@ async function affectedBitIds(changes: Change[], db: Reader): Promise<string[]> 
 }
 
 async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]> {
-  const bitRecords = await rowsById(db.sql, 'bit', bitIds);
+  // FTS5 writes out a segment each time that it is given a lower row number than the last.
+  const bitRecords = (await rowsById(db.sql, 'bit', bitIds)).sort((a, b) => a.n - b.n);
   const numbers = new Map(bitRecords.map((row) => [row.id, row.n]));
   const bits = storedOf<'bit'>(bitRecords).filter((bit) => !bit.deleted);
   const records = trackRecords(await db.referring('show', bitIds));
@@ -79,7 +80,10 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
     documents.push([n, searchDocument(sources.map(({ text }) => text))]);
     titles.push([n, searchDocument([title, bit.cue])]);
   }
-  const stale = bitRecords.map((row) => [row.n]);
+  const listed = await db.sql<{ n: number }>(`SELECT n FROM bit_rows WHERE n IN ${JSON_LIST}`, [
+    JSON.stringify([...numbers.values()]),
+  ]);
+  const stale = listed.map(({ n }) => [n]);
   return [
     { sql: 'DELETE FROM bit_rows WHERE n = ?', rows: stale },
     { sql: 'DELETE FROM bit_search WHERE rowid = ?', rows: stale },
@@ -117,9 +121,10 @@ export const bitRows: Projection = {
       created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL
     );
     CREATE INDEX bit_rows_updated ON bit_rows (updated_at);
-    CREATE INDEX bit_rows_figures ON bit_rows (n, status, seconds, updated_at, rating_mean)`,
+    CREATE INDEX bit_rows_figures ON bit_rows
+      (n, status, seconds, updated_at, created_at, rating_mean, rating_count)`,
     bit_search: `CREATE VIRTUAL TABLE bit_search USING fts5 (
-      text, content = '', contentless_delete = 1, tokenize = 'ascii'
+      text, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
     )`,
     bit_title_search: `CREATE VIRTUAL TABLE bit_title_search USING fts5 (
       text, content = '', contentless_delete = 1, tokenize = 'ascii'
