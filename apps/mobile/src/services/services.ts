@@ -1,9 +1,11 @@
 import type { Notebook } from './db/notebook';
 import type { Environment } from './db/transaction';
+import type { Autosave } from './drafts/autosave';
 import type { DraftStore } from './drafts/draftStore';
 
 /** All that the store is given. A test makes a second device by making a second one of these. */
 export interface Services extends Environment {
   notebook: Notebook;
   drafts: DraftStore;
+  autosave: Autosave;
 }

@@ -1,0 +1,136 @@
+import type { Writing } from '@notebook/domain/records/version';
+import { fingerprintOf } from '@notebook/domain/writing/writing';
+import type { Notebook } from '../db/notebook';
+import { storageFailureOf, type StorageFailure } from '../db/storageError';
+import { mergeEdits, parseBitEdit, type BitEdit, type BitFields, type VersionEdit } from './bitEdit';
+import type { DraftStore } from './draftStore';
+import { LATEST_EDIT_KEY, saveBitEdit } from './saveBitEdit';
+
+/** Counted from the first unsaved key, not the last, so steady typing cannot put a save off. */
+const SAVE_DELAY_MS = 200;
+const RETRY_DELAY_MS = 2_000;
+const DRAFT_PREFIX = 'bit/';
+
+export interface VersionChange {
+  id: string;
+  fields?: VersionEdit['fields'];
+  /** The new text, and the one that the editor held before it. */
+  text?: { now: Writing; before: Writing };
+}
+
+/** Outlives the editor, so that a failed save is still retried after the comic has moved on. */
+export interface Autosave {
+  /** Writes a draft at once, and the database shortly. */
+  change(bitId: string, fields: BitFields, versions: VersionChange[]): void;
+  unsaved(bitId: string): BitEdit | undefined;
+  /** Why the bit's last save failed, until one succeeds. */
+  failure(bitId: string): StorageFailure | undefined;
+  /** Told when a failure begins or ends. Returns the way to stop. */
+  onFailureChange(listener: () => void): () => void;
+  /** Queues every unsaved change now, ahead of any later read or write. It never rejects. */
+  flush(): Promise<void>;
+  /** Forgets what is unsaved, and leaves the drafts. */
+  stop(): void;
+}
+
+interface Unsaved {
+  /** Not yet handed to the database. */
+  waiting?: BitEdit;
+  /** Handed over and not yet committed, oldest first. */
+  saving: BitEdit[];
+  failure?: StorageFailure;
+}
+
+const allOf = ({ saving, waiting }: Unsaved) =>
+  [...saving, ...(waiting ? [waiting] : [])].reduce<BitEdit | undefined>(mergeEdits, undefined);
+
+/** Replays the drafts that the last run left, before anything reads the notebook. */
+export async function startAutosave(notebook: Notebook, drafts: DraftStore): Promise<Autosave> {
+  const bits = new Map<string, Unsaved>();
+  const listeners = new Set<() => void>();
+  let latestNumber = Number((await notebook.read((db) => db.meta(LATEST_EDIT_KEY))) ?? 0);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastSave: Promise<unknown> = Promise.resolve();
+
+  function writeDraft(bitId: string, unsaved: Unsaved) {
+    const edit = allOf(unsaved);
+    if (edit) return void drafts.set(DRAFT_PREFIX + bitId, JSON.stringify(edit));
+    drafts.remove(DRAFT_PREFIX + bitId);
+    bits.delete(bitId);
+  }
+
+  async function save(bitId: string, unsaved: Unsaved, handedOver: BitEdit) {
+    unsaved.waiting = undefined;
+    unsaved.saving.push(handedOver);
+    // Its turn comes after any earlier save has ended, and takes along what that failed to store.
+    let taken: BitEdit[] = [];
+    let failure: StorageFailure | undefined;
+    try {
+      await notebook.write((tx) => {
+        taken = unsaved.saving.slice(0, unsaved.saving.indexOf(handedOver) + 1);
+        const edit = allOf({ saving: taken });
+        return edit && saveBitEdit(tx, edit);
+      });
+      unsaved.saving = unsaved.saving.filter((edit) => !taken.includes(edit));
+    } catch (error) {
+      failure = storageFailureOf(error);
+    }
+    if (bits.get(bitId) !== unsaved) return;
+    if (!failure) writeDraft(bitId, unsaved);
+    else if (unsaved.saving.at(-1) === handedOver) {
+      unsaved.waiting = allOf(unsaved);
+      unsaved.saving = [];
+      timer ??= setTimeout(flush, RETRY_DELAY_MS);
+    }
+    if (unsaved.failure === failure) return;
+    unsaved.failure = failure;
+    for (const listener of listeners) listener();
+  }
+
+  async function flush() {
+    clearTimeout(timer);
+    timer = undefined;
+    // The notebook takes writes in order, so the last one asked is the last to end.
+    for (const [bitId, unsaved] of bits) {
+      if (unsaved.waiting) lastSave = save(bitId, unsaved, unsaved.waiting);
+    }
+    await lastSave;
+  }
+
+  for (const key of drafts.keys().filter((name) => name.startsWith(DRAFT_PREFIX))) {
+    const waiting = parseBitEdit(drafts.get(key));
+    if (!waiting) continue;
+    latestNumber = Math.max(latestNumber, waiting.number);
+    bits.set(waiting.bitId, { waiting, saving: [] });
+  }
+  await flush();
+
+  return {
+    change(bitId, fields, changes) {
+      const unsaved = bits.get(bitId) ?? { saving: [] };
+      bits.set(bitId, unsaved);
+      const versions = changes.map(({ id, fields = {}, text }) => {
+        // A text that is still waiting never reaches the database, so it needs no fingerprint.
+        const follows = unsaved.waiting?.versions.some((edit) => edit.id === id && edit.writing);
+        const replaces = text && !follows ? [fingerprintOf(text.before)] : [];
+        return { id, fields, writing: text?.now, replaces };
+      });
+      const edit = { bitId, number: ++latestNumber, fields, versions };
+      unsaved.waiting = mergeEdits(unsaved.waiting, edit);
+      writeDraft(bitId, unsaved);
+      timer ??= setTimeout(flush, SAVE_DELAY_MS);
+    },
+    unsaved: (bitId) => allOf(bits.get(bitId) ?? { saving: [] }),
+    failure: (bitId) => bits.get(bitId)?.failure,
+    onFailureChange(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    flush,
+    stop() {
+      clearTimeout(timer);
+      timer = undefined;
+      bits.clear();
+    },
+  };
+}

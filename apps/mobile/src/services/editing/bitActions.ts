@@ -1,0 +1,49 @@
+import { wouldBeCircular } from '@notebook/domain/callbacks/circular';
+import type { SetEntry } from '@notebook/domain/records/setList';
+import { shownVersion } from '@notebook/domain/versions/shownVersion';
+import { isBlank } from '@notebook/domain/writing/writing';
+import type { Transaction } from '../db/transaction';
+
+/** Moves a version to Trash, unless it is the last. Sets that used it get the active one. */
+export async function deleteVersion(tx: Transaction, versionId: string): Promise<void> {
+  const version = await tx.get('version', versionId);
+  const bit = version && (await tx.get('bit', version.bitId));
+  if (!bit) return;
+  const others = (await tx.referring('version', [bit.id])).filter(({ id }) => id !== versionId);
+  const active = shownVersion(bit, others);
+  if (!active) return;
+  const repoint = (entry: SetEntry) =>
+    entry.type === 'bit' && entry.versionId === versionId
+      ? { ...entry, versionId: active.id }
+      : entry;
+  for (const set of await tx.referring('set', [versionId], { withDeleted: true })) {
+    tx.put('set', { ...set, entries: set.entries.map(repoint), bench: set.bench.map(repoint) });
+  }
+  tx.put('version', { ...version, deleted: true });
+  tx.put('bit', { ...bit, activeVersionId: active.id });
+}
+
+/** Names the bit that this one calls back to. False, with nothing changed, if that is circular. */
+export async function setCallback(
+  tx: Transaction,
+  bitId: string,
+  setupId: string | null,
+): Promise<boolean> {
+  // Bits in Trash count too: restoring one must not close a loop.
+  const setupOf = async (id: string) => (await tx.get('bit', id))?.callbackToBitId ?? null;
+  if (setupId !== null && (await wouldBeCircular(bitId, setupId, setupOf))) return false;
+  await tx.patch('bit', [bitId], { callbackToBitId: setupId });
+  return true;
+}
+
+/** A new bit whose only text was typed and rubbed out again leaves no empty row behind. */
+export async function discardIfEmpty(tx: Transaction, bitId: string): Promise<void> {
+  const bit = await tx.get('bit', bitId);
+  if (!bit || (bit.title + bit.cue + bit.notes).trim() !== '') return;
+  if (bit.labelIds.length > 0 || bit.callbackToBitId !== null) return;
+  const [version, ...others] = await tx.referring('version', [bitId], { withDeleted: true });
+  if (!version || others.length > 0 || !isBlank(version) || version.targetSec !== null) return;
+  if ((await tx.referring('set', [bitId], { withDeleted: true })).length > 0) return;
+  tx.destroy('version', version.id);
+  tx.destroy('bit', bitId);
+}
