@@ -9,6 +9,9 @@ declare module 'i18next' {
   }
 }
 
+/** For code that shows keys from any area, such as the route tables. */
+export const AREAS = Object.keys(en) as ['common', ...(keyof typeof en)[]];
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

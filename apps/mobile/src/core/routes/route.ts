@@ -1,9 +1,10 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { IconName } from '@/components/ui/Icon';
+import type { AREAS } from '@/i18n';
 import type { RouteName, ScreenProps } from '@/utils/routeParams';
 
-type AnyKey = ParseKeys<['common', 'library', 'editor', 'sets', 'settings']>;
+type AnyKey = ParseKeys<typeof AREAS>;
 
 interface RouteOf<Name extends RouteName> {
   name: Name;

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/common/Screen';
+import { TabHeader } from '@/components/common/TabHeader';
+import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { DeviceSection } from '@/components/settings/DeviceSection';
+import { NotebookSection } from '@/components/settings/NotebookSection';
+
+/** In the order shown. */
+const SECTIONS = [NotebookSection, AppearanceSection, DeviceSection];
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen scroll header={<TabHeader title={t('tabs.settings')} />}>
+      {SECTIONS.map((Section, index) => (
+        <Section key={index} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { AREAS } from '@/i18n';
+import { useTheme } from '@/theme';
+import { ALL_ROUTES, FULL_SCREEN_ROUTES, SHARED_ROUTES, TABS } from '../routes';
+import { linking, TABS_ROUTE } from './links';
+import { routeAcrossTabs } from './routers';
+import { loadScreen, RouteScreen } from './RouteScreen';
+import { TabBar } from './TabBar';
+import { TabStack } from './TabStack';
+
+/** After the first screen has drawn, and before anyone has chosen where to go next. */
+const PRELOAD_AFTER_MS = 600;
+
+// Off by default in a browser, where a tab that is not showing could then still take focus.
+enableScreens();
+
+const Root = createNativeStackNavigator<ParamListBase>();
+const Tabs = createBottomTabNavigator<ParamListBase>();
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+function TabScreens({ route }: { route: { name: string } }) {
+  const { t } = useTranslation(AREAS);
+  const wide = useIsWide();
+  const still = useReducedMotion();
+  const { routes } = TABS.find((tab) => tab.name === route.name)!;
+  return (
+    <TabStack.Navigator
+      initialRouteName={routes[0].name}
+      screenOptions={{ headerShown: false, animation: wide || still ? 'none' : 'default' }}
+    >
+      {[...routes, ...SHARED_ROUTES].map(({ name, title }) => (
+        <TabStack.Screen
+          key={name}
+          name={name}
+          component={RouteScreen}
+          options={{ title: t(title) }}
+        />
+      ))}
+    </TabStack.Navigator>
+  );
+}
+
+function AllTabs() {
+  const wide = useIsWide();
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      backBehavior="history"
+      UNSTABLE_router={routeAcrossTabs}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={TabScreens} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function usePreloadedScreens() {
+  useEffect(() => {
+    // A screen that fails to load here tries again, and reports, when it is opened.
+    const timer = setTimeout(
+      () => void Promise.allSettled(ALL_ROUTES.map(loadScreen)),
+      PRELOAD_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+}
+
+interface NavigationProps {
+  /** Starts here rather than at the link that opened the app; see `stateForPath`. */
+  initialState?: InitialState;
+}
+
+export function Navigation({ initialState }: NavigationProps) {
+  const { t } = useTranslation(AREAS);
+  const { scheme, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
+    }),
+    [scheme, colors],
+  );
+  usePreloadedScreens();
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
+      }}
+    >
+      <Root.Navigator screenOptions={{ headerShown: false }}>
+        <Root.Screen name={TABS_ROUTE} component={AllTabs} />
+        {FULL_SCREEN_ROUTES.map(({ name, title }) => (
+          <Root.Screen
+            key={name}
+            name={name}
+            component={RouteScreen}
+            options={{ title: t(title) }}
+          />
+        ))}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+import { ACCENTS, BIT_FONTS } from '@/theme';
+
+const KEY = 'settings';
+
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+
+/** A new setting is one line here. Its fallback is its default, and covers a damaged value. */
+const schema = v.object({
+  theme: v.fallback(v.picklist(THEME_CHOICES), 'system'),
+  accent: v.fallback(v.picklist(ACCENTS), 'gold'),
+  bitFont: v.fallback(v.picklist(BIT_FONTS), 'serif'),
+  haptics: v.fallback(v.boolean(), true),
+});
+
+export type DeviceSettings = v.InferOutput<typeof schema>;
+
+export const DEFAULT_SETTINGS: DeviceSettings = v.parse(schema, {});
+
+/** Never fails: unreadable preferences must not keep anyone from their material. */
+export async function loadDeviceSettings(): Promise<DeviceSettings> {
+  try {
+    return v.parse(schema, JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}'));
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
+}
+
+export const saveDeviceSettings = (settings: DeviceSettings) =>
+  AsyncStorage.setItem(KEY, JSON.stringify(settings));
