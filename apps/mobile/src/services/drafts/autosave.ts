@@ -1,7 +1,6 @@
 import type { Writing } from '@notebook/domain/records/version';
 import { fingerprintOf } from '@notebook/domain/writing/writing';
 import type { Notebook } from '../db/notebook';
-import { storageFailureOf, type StorageFailure } from '../db/storageError';
 import { mergeEdits, parseBitEdit, type BitEdit, type BitFields, type VersionEdit } from './bitEdit';
 import type { DraftStore } from './draftStore';
 import { LATEST_EDIT_KEY, saveBitEdit } from './saveBitEdit';
@@ -24,7 +23,7 @@ export interface Autosave {
   change(bitId: string, fields: BitFields, versions: VersionChange[]): void;
   unsaved(bitId: string): BitEdit | undefined;
   /** Why the bit's last save failed, until one succeeds. */
-  failure(bitId: string): StorageFailure | undefined;
+  failure(bitId: string): Error | undefined;
   /** Told when a failure begins or ends. Returns the way to stop. */
   onFailureChange(listener: () => void): () => void;
   /** Queues every unsaved change now, ahead of any later read or write. It never rejects. */
@@ -38,7 +37,7 @@ interface Unsaved {
   waiting?: BitEdit;
   /** Handed over and not yet committed, oldest first. */
   saving: BitEdit[];
-  failure?: StorageFailure;
+  failure?: Error;
 }
 
 const allOf = ({ saving, waiting }: Unsaved) =>
@@ -64,7 +63,7 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
     unsaved.saving.push(handedOver);
     // Its turn comes after any earlier save has ended, and takes along what that failed to store.
     let taken: BitEdit[] = [];
-    let failure: StorageFailure | undefined;
+    let failure: Error | undefined;
     try {
       await notebook.write((tx) => {
         taken = unsaved.saving.slice(0, unsaved.saving.indexOf(handedOver) + 1);
@@ -73,7 +72,7 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
       });
       unsaved.saving = unsaved.saving.filter((edit) => !taken.includes(edit));
     } catch (error) {
-      failure = storageFailureOf(error);
+      failure = error instanceof Error ? error : new Error(String(error));
     }
     if (bits.get(bitId) !== unsaved) return;
     if (!failure) writeDraft(bitId, unsaved);
@@ -82,7 +81,7 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
       unsaved.saving = [];
       timer ??= setTimeout(flush, RETRY_DELAY_MS);
     }
-    if (unsaved.failure === failure) return;
+    if (unsaved.failure?.message === failure?.message) return;
     unsaved.failure = failure;
     for (const listener of listeners) listener();
   }

@@ -2,7 +2,7 @@ import type { AltSpan } from '@notebook/domain/records/version';
 import { activeText } from '@notebook/domain/writing/alternates';
 import { closeHistory } from '@tiptap/pm/history';
 import type { EditorState, Transaction } from '@tiptap/pm/state';
-import { eachInline, gapNode, phrasePlaces, textBetween } from './document';
+import { eachInline, gapNode, phrasePlaces, positionAt, textBetween } from './document';
 import { linesSlice } from './paste';
 import { declareSpans, spansIn } from './phrasePlugin';
 import { PHRASE } from './schema';
@@ -58,21 +58,31 @@ export function markPhrase(
   return declareSpans(tr, [...spansIn(state), span]);
 }
 
-/** Stores a span's alternates and stands the active one in the text. A deleted one goes back at the caret. */
+/** A span that is not in the text returns to its own words if they still stand, else to the caret. */
+function homeFor({ doc, selection }: EditorState, span: AltSpan): { from: number; to: number } {
+  const places = [...phrasePlaces(doc).values()];
+  const own = { from: positionAt(doc, span.start), to: positionAt(doc, span.end) };
+  const isFree = !places.some(({ from, to }) => from < own.to && own.from < to);
+  if (own.from < own.to && isFree && textBetween(doc, own.from, own.to) === activeText(span)) {
+    return own;
+  }
+  const caret = Math.max(1, Math.min(selection.to, doc.content.size - 1));
+  const free = places.find(({ from, to }) => from < caret && caret < to)?.to ?? caret;
+  return { from: free, to: free };
+}
+
+/** Stores a span's alternates and, unless it is detached, stands the active one in the text. */
 export function putSpan(state: EditorState, span: AltSpan): Transaction {
-  const { doc, schema, selection } = state;
+  const { doc, schema } = state;
   const others = spansIn(state).filter(({ id }) => id !== span.id);
   const tr = declareSpans(closeHistory(state.tr), [...others, span]);
-  const places = phrasePlaces(doc);
-  const place = places.get(span.id);
+  const place = phrasePlaces(doc).get(span.id);
   // A mark cannot begin or end on a line break.
   const text = activeText(span).replace(/^\n+/, '').replace(/\n+$/, '');
   if (place ? textBetween(doc, place.from, place.to) === text : span.detached) return tr;
 
-  const caret = Math.max(1, Math.min(selection.to, doc.content.size - 1));
-  const free = [...places.values()].find(({ from, to }) => from < caret && caret < to)?.to ?? caret;
-  const { from, to } = place ?? { from: free, to: free };
-  const styles = (place && doc.nodeAt(from)?.marks) ?? [];
+  const { from, to } = place ?? homeFor(state, span);
+  const styles = (from < to && doc.nodeAt(from)?.marks) || [];
   const marks = schema.mark(PHRASE, { id: span.id }).addToSet(styles);
   return text === ''
     ? tr.replaceWith(from, to, gapNode(schema, marks))

@@ -85,7 +85,6 @@ function mend(tr: Transaction) {
   for (const from of strayGaps) tr.delete(from, from + 1);
 }
 
-/** Says that the document's spans are newer than anything remembered of them. */
 export const declareSpans = (tr: Transaction, spans: AltSpan[]) =>
   tr.setDocAttribute('spans', spans);
 

@@ -1,0 +1,100 @@
+import { countSpokenWords } from '@notebook/domain/text/words';
+import { clockText } from '@notebook/domain/time/clockText';
+import { lengthOf } from '@notebook/domain/time/length';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LengthField } from '@/components/common/LengthField';
+import { AppText } from '@/components/ui/AppText';
+import { useWordsPerMinute } from '@/hooks/useBitSession';
+import type { BitSession } from '@/services/editing/bitSession';
+import type { VersionDetails } from '@/services/editing/openBit';
+import { SPACE, TARGET_PT } from '@/theme';
+
+/** Soon enough to read as live, and never inside the frame that draws a key. */
+const RECOUNT_DELAY_MS = 80;
+
+interface LengthBarProps {
+  session: BitSession;
+  version: VersionDetails;
+}
+
+function useSpokenWords(session: BitSession, versionId: string): number {
+  const [words, setWords] = useState(() => countSpokenWords(session.writing(versionId).body));
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = session.subscribe(() => {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        setWords(countSpokenWords(session.writing(versionId).body));
+      }, RECOUNT_DELAY_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [session, versionId]);
+  return words;
+}
+
+function Figures({ session, version }: LengthBarProps) {
+  const { t } = useTranslation('editor');
+  const words = useSpokenWords(session, version.id);
+  const { seconds, estimated } = lengthOf({ ...version, words }, useWordsPerMinute());
+  return (
+    <View testID="bit-figures" style={styles.figures}>
+      <AppText variant="figures" tone="accent">
+        {t(estimated ? 'length.estimated' : 'length.set', { clock: clockText(seconds) })}
+      </AppText>
+      <AppText variant="figures" tone="quiet">
+        {t('length.words', { count: words })}
+      </AppText>
+    </View>
+  );
+}
+
+/** Give it the version's id as its `key`. */
+export function LengthBar({ session, version }: LengthBarProps) {
+  const { t } = useTranslation('editor');
+  const [focused, setFocused] = useState(false);
+  // The field keeps its own `onBlur`; in the browser and on phones alike, focus events bubble.
+  return (
+    <View style={styles.bar} onFocus={() => setFocused(true)} onBlur={() => setFocused(false)}>
+      <Figures session={session} version={version} />
+      <LengthField
+        optional
+        testID="bit-length"
+        label={t('length.label')}
+        placeholder={t('length.placeholder')}
+        bareUnit="seconds"
+        value={version.targetSec}
+        hint={focused ? undefined : ''}
+        onCommit={(targetSec) => session.editVersion(version.id, { targetSec })}
+        outerStyle={styles.field}
+        boxStyle={styles.box}
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: 6,
+  },
+  figures: { justifyContent: 'center', minHeight: TARGET_PT + 2, maxWidth: '55%' },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
+  },
+  box: { width: 96 },
+  input: { minHeight: TARGET_PT, textAlign: 'center', paddingHorizontal: SPACE.xs },
+});

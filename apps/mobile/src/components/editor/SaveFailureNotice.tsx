@@ -1,0 +1,27 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
+import { failureCause } from '@/hooks/useAttempt';
+import { useServices } from '@/hooks/useServices';
+import { SPACE } from '@/theme';
+
+export function SaveFailureNotice({ bitId }: { bitId: string }) {
+  const { t } = useTranslation(['editor', 'common']);
+  const { autosave } = useServices();
+  const failure = useSyncExternalStore(autosave.onFailureChange, () => autosave.failure(bitId));
+  if (!failure) return null;
+  return (
+    <Notice
+      tone="bad"
+      testID="save-failure"
+      message={t('notSaved', { cause: failureCause(failure) })}
+      action={{ label: t('common:retry'), onPress: () => void autosave.flush() }}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
+});
