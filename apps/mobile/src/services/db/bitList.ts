@@ -26,7 +26,7 @@ export interface BitRow {
   record: TrackRecord;
   updatedAt: number;
   /** Null outside a search. */
-  hit: Hit | null;
+  hit: (Hit & { query: string }) | null;
 }
 
 /** A stretch of the list, with the count and total time of the whole list. */
@@ -63,10 +63,10 @@ async function withHits(db: Reader, rows: BitRow[], query: string): Promise<BitR
   );
   const material = await readMaterial(db, [...bits.values()]);
   const sources = new Map(material.map(({ bit, sources }) => [bit.id, sources]));
-  return rows.map((row) => ({
-    ...row,
-    hit: locateHit(row.title, sources.get(row.id) ?? [], terms),
-  }));
+  return rows.map((row) => {
+    const hit = locateHit(row.title, sources.get(row.id) ?? [], terms);
+    return { ...row, hit: hit && { ...hit, query } };
+  });
 }
 
 export async function readBitPage(db: Reader, stretch: Stretch): Promise<BitPage> {

@@ -6,6 +6,7 @@ import {
 } from '@notebook/domain/labels/labelName';
 import type { Label } from '@notebook/domain/records/label';
 import { groupBy } from '@/utils/collections';
+import type { Notebook, Undo } from '../db/notebook';
 import type { Transaction } from '../db/transaction';
 
 /** The ids of the labels with these names, each once. Missing ones are made; blanks are skipped. */
@@ -43,18 +44,25 @@ export async function mergeNamesakeLabels(tx: Transaction): Promise<void> {
   }
 }
 
-export class LabelNameError extends Error {}
-
 /** Refuses a blank name, and one that another label has: joining two labels is a merge. */
-export async function updateLabel(tx: Transaction, { id, name, color }: Label): Promise<void> {
+export async function renameLabel(tx: Transaction, id: string, newName: string): Promise<void> {
+  const name = cleanLabelName(newName);
   const others = (await tx.all('label')).filter((label) => label.id !== id);
-  if (cleanLabelName(name) === '' || findLabel(others, name)) throw new LabelNameError(name);
-  await tx.patch('label', [id], { name: cleanLabelName(name), color });
+  if (name === '' || findLabel(others, name)) throw new Error(`"${name}" is blank or taken`);
+  await tx.patch('label', [id], { name });
 }
 
-/** Bits keep its id unseen, so that thousands of them need not be rewritten. */
-export const deleteLabel = (tx: Transaction, id: string) =>
-  tx.patch('label', [id], { deleted: true });
+/**
+ * Merges a label into another, or deletes it. Bits keep a deleted label's id unseen, so that
+ * thousands of them need not be rewritten.
+ */
+export async function removeLabel(notebook: Notebook, id: string, intoId?: string): Promise<Undo> {
+  const undo = await notebook.undoable((tx) =>
+    intoId ? mergeLabels(tx, [id], intoId) : tx.patch('label', [id], { deleted: true }),
+  );
+  // Its name may have been used again by then.
+  return () => undo().then(() => notebook.write(mergeNamesakeLabels));
+}
 
 /** Labelling leaves "last edited" alone. */
 export function relabelBits(

@@ -1,0 +1,14 @@
+import { useLayoutEffect } from 'react';
+import type * as native from './growingInput';
+
+export const GROWING_PROPS: typeof native.GROWING_PROPS = { numberOfLines: 1 };
+
+/** A textarea keeps its height unless it is told another. */
+export const useGrowth: typeof native.useGrowth = (input, text) => {
+  useLayoutEffect(() => {
+    const area = input.current as unknown as HTMLTextAreaElement | null;
+    if (!area) return;
+    area.style.height = 'auto';
+    if (text !== '') area.style.height = `${area.scrollHeight}px`;
+  }, [input, text]);
+};
