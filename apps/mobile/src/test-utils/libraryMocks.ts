@@ -1,4 +1,5 @@
 // Stand-ins for the native halves of libraries. Nothing of the app's own is mocked here.
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -30,3 +31,18 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Icons would otherwise redraw when their font arrives, after the test has moved on.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = jest.requireActual('../../app.config').default;
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
+// It looks for its native views when it is switched on. On a phone it is on already.
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens: () => undefined,
+}));
+
+// The default of one second is too short for a busy two-core machine.
+configure({ asyncUtilTimeout: 10_000 });
