@@ -10,4 +10,12 @@ export const SETTINGS_ROUTES: Route[] = [
       load: () => import('@/components/screens/SettingsScreen').then((file) => file.SettingsScreen),
     },
   },
+  {
+    name: 'Trash',
+    path: 'settings/trash',
+    title: 'settings:trash.title',
+    screen: {
+      load: () => import('@/components/screens/TrashScreen').then((file) => file.TrashScreen),
+    },
+  },
 ];

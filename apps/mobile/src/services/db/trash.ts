@@ -1,0 +1,100 @@
+import type { Stored } from '@notebook/domain/records/envelope';
+import type { Kind } from '@notebook/domain/records/kinds';
+import { stampTime } from '@notebook/domain/records/stamp';
+import { displayTitle, openingLine } from '@notebook/domain/text/openingLine';
+import { groupBy } from '@/utils/collections';
+import { JSON_LIST } from './driver';
+import type { Reader } from './reader';
+import type { Transaction } from './transaction';
+
+/** Records read and destroyed together, so that emptying a large Trash needs little memory. */
+const BATCH_SIZE = 500;
+
+export const TRASH_KINDS = ['bit', 'version', 'set'] as const satisfies Kind[];
+export type TrashKind = (typeof TRASH_KINDS)[number];
+
+export interface TrashKey {
+  kind: TrashKind;
+  id: string;
+}
+
+export interface TrashItem {
+  name: string;
+  preview?: string;
+  /** The name of what it belongs to. */
+  partOf?: string;
+  deletedAt: number;
+}
+
+interface TrashRule<K extends Kind> {
+  describe(db: Reader, record: Stored<K>): Promise<Omit<TrashItem, 'deletedAt'>>;
+  /** What must come back with it, or it could not be reached. */
+  parent?(record: Stored<K>): TrashKey;
+  /** The kind that points at it and is destroyed with it. */
+  children?: Kind;
+}
+
+async function describeBit(db: Reader, bit: Stored<'bit'>) {
+  const body = (await db.get('version', bit.activeVersionId))?.body ?? '';
+  return { name: displayTitle(bit.title, body), preview: bit.title.trim() && openingLine(body) };
+}
+
+const RULES: { [K in TrashKind]: TrashRule<K> } = {
+  bit: { describe: describeBit, children: 'version' },
+  version: {
+    async describe(db, { name, body, bitId }) {
+      const bit = await db.get('bit', bitId);
+      return { name, preview: openingLine(body), partOf: bit && (await describeBit(db, bit)).name };
+    },
+    parent: (version) => ({ kind: 'bit', id: version.bitId }),
+  },
+  set: { describe: async (_db, { name }) => ({ name }) },
+};
+
+/** Everything in Trash, the latest deletion first. */
+export const readTrashKeys = (db: Reader) =>
+  db.sql<TrashKey>(
+    `SELECT kind, id FROM records INDEXED BY records_trash
+     WHERE deleted AND data IS NOT NULL AND kind IN ${JSON_LIST} ORDER BY stamp DESC`,
+    [JSON.stringify(TRASH_KINDS)],
+  );
+
+export async function readTrashItem<K extends TrashKind>(
+  db: Reader,
+  { kind, id }: { kind: K; id: string },
+): Promise<TrashItem | null> {
+  const record = await db.get(kind, id);
+  if (!record) return null;
+  return { ...(await RULES[kind].describe(db, record)), deletedAt: stampTime(record.stamp) };
+}
+
+export async function restoreFromTrash<K extends TrashKind>(
+  tx: Transaction,
+  { kind, id }: { kind: K; id: string },
+): Promise<void> {
+  const record = await tx.get(kind, id);
+  if (!record) return;
+  tx.put(kind, { ...record, deleted: false });
+  const parent = RULES[kind].parent?.(record);
+  if (parent) await restoreFromTrash(tx, parent);
+}
+
+/** Destroys what the user was shown, sparing whatever has left the Trash since. */
+export async function destroyFromTrash(tx: Transaction, keys: TrashKey[]): Promise<void> {
+  for (let start = 0; start < keys.length; start += BATCH_SIZE) {
+    const batch = keys.slice(start, start + BATCH_SIZE);
+    for (const [kind, group] of groupBy(batch, (key) => key.kind)) {
+      const records = await tx.getMany(
+        kind,
+        group.map((key) => key.id),
+      );
+      const ids = [...records.values()].filter((record) => record.deleted).map(({ id }) => id);
+      const { children } = RULES[kind];
+      if (children) {
+        const owned = await tx.referring(children, ids, { withDeleted: true });
+        for (const child of owned) tx.destroy(children, child.id);
+      }
+      for (const id of ids) tx.destroy(kind, id);
+    }
+  }
+}
