@@ -16,7 +16,6 @@ export interface ScreenProps<Name extends RouteName> {
 }
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged, not declared
     interface RootParamList extends RouteParams {}
