@@ -110,6 +110,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // Only Metro inlines these.
+  { ignores: ['apps/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   // Playwright names a fixture's callback `use`, which is no React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);
