@@ -6,7 +6,7 @@ export type BitFont = (typeof BIT_FONTS)[number];
 /** The same faces as CSS stacks, for the rich text editor's page and for print. */
 export const CSS_FONTS: Record<BitFont, string> = {
   serif: 'Georgia, "Iowan Old Style", "Noto Serif", "Liberation Serif", serif',
-  sans: 'system-ui, -apple-system, "Segoe UI", Roboto, "Liberation Sans", sans-serif',
+  sans: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, "Liberation Sans", sans-serif',
   mono: 'ui-monospace, Menlo, Consolas, "Liberation Mono", monospace',
 };
 

@@ -43,9 +43,12 @@ export function Screen({ ground, header, footer, scroll, children, testID }: Scr
           },
         ]}
       >
-        {header}
+        {scroll ? <View style={styles.readingWidth}>{header}</View> : header}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.readingWidth, styles.column]}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -59,11 +62,9 @@ export function Screen({ ground, header, footer, scroll, children, testID }: Scr
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  readingWidth: { width: '100%', maxWidth: READING_WIDTH_PT, alignSelf: 'center' },
   column: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH_PT,
-    alignSelf: 'center',
     gap: SPACE.xl,
     paddingHorizontal: SPACE.gutter,
     paddingTop: SPACE.xs,

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TONE_ICONS } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { ToastRequest } from '@/hooks/useToast';
 import { CORNER, SHADOW, SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
 
@@ -28,10 +29,14 @@ export const LayersContext = createContext<((id: string) => () => void) | null>(
 export function ToastStack({ layerId }: { layerId?: string }) {
   const styles = useStyles(makeStyles);
   const insets = useSafeAreaInsets();
+  const wide = useIsWide();
   const shown = useContext(ShownToastsContext);
   if (!shown || shown.topLayerId !== layerId) return null;
   return (
-    <View aria-live="polite" style={[styles.stack, { top: insets.top + SPACE.sm }]}>
+    <View
+      aria-live="polite"
+      style={[styles.stack, wide && styles.overDetail, { top: insets.top + SPACE.sm }]}
+    >
       {shown.toasts.map((toast) => (
         <ToastCard key={toast.id} toast={toast} onDismiss={() => shown.dismiss(toast.id)} />
       ))}
@@ -80,6 +85,7 @@ const makeStyles = ({ colors }: Theme) =>
       gap: SPACE.sm,
       pointerEvents: 'box-none',
     },
+    overDetail: { start: '45%', end: '12%' },
     card: {
       flexDirection: 'row',
       alignItems: 'center',
