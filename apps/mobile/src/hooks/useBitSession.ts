@@ -24,7 +24,10 @@ export function useBitSession(bitId: string, opening: { isNew?: boolean; version
       void leave().then(() => {
         const failure = autosave.failure(session.bitId);
         if (!failure) return;
-        toast({ tone: 'bad', message: i18n.t('editor:notSaved', { cause: failureCause(failure) }) });
+        toast({
+          tone: 'bad',
+          message: i18n.t('editor:notSaved', { cause: failureCause(failure) }),
+        });
       });
     };
   }, [autosave, session, toast]);

@@ -42,7 +42,13 @@ export function AlternatesSheet(props: AlternatesSheetProps) {
 
   if (!span) {
     return (
-      <Sheet open flush onClose={onClose} title={t('alternates.title')} subtitle={t('alternates.how')}>
+      <Sheet
+        open
+        flush
+        onClose={onClose}
+        title={t('alternates.title')}
+        subtitle={t('alternates.how')}
+      >
         {spans.map((phrase) => (
           <ReadingRow key={phrase.id} testID="phrase-row" onPress={() => onChoosePhrase(phrase.id)}>
             <View style={styles.phrase}>

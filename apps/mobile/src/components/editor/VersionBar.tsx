@@ -44,7 +44,8 @@ export function VersionBar({ session, bit, onMenu }: VersionBarProps) {
                 testID="version-option"
                 onPress={() => session.showVersion(id)}
                 onLayout={({ nativeEvent: { layout } }) => {
-                  if (isShown) strip.current?.scrollTo({ x: layout.x - TARGET_PT, animated: false });
+                  if (isShown)
+                    strip.current?.scrollTo({ x: layout.x - TARGET_PT, animated: false });
                 }}
                 style={[styles.tab, isShown && styles.shownTab]}
               >

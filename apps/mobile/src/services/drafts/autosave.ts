@@ -1,7 +1,13 @@
 import type { Writing } from '@notebook/domain/records/version';
 import { fingerprintOf } from '@notebook/domain/writing/writing';
 import type { Notebook } from '../db/notebook';
-import { mergeEdits, parseBitEdit, type BitEdit, type BitFields, type VersionEdit } from './bitEdit';
+import {
+  mergeEdits,
+  parseBitEdit,
+  type BitEdit,
+  type BitFields,
+  type VersionEdit,
+} from './bitEdit';
 import type { DraftStore } from './draftStore';
 import { LATEST_EDIT_KEY, saveBitEdit } from './saveBitEdit';
 

@@ -33,7 +33,10 @@ export interface BitOutline {
   shown: VersionDetails;
   pageKey: string;
 }
-export type BitState = BitOutline | { phase: 'loading' | 'missing' | 'inTrash' | 'unreadable' };
+export type BitState =
+  | BitOutline
+  | { phase: 'loading' | 'missing' | 'inTrash' }
+  | { phase: 'unreadable'; cause: string };
 
 export type BitSession = ReturnType<typeof createBitSession>;
 
@@ -48,13 +51,18 @@ export function createBitSession(
   /** What the editor holds under each key. On phones it can still report on a page that is gone. */
   const held = new Map<string, { versionId: string; writing: Writing }>();
   let bit: OpenBit | undefined;
+  let pagesTurned = 0;
   let isStored = false;
   let isMadeHere = false;
   let shownId = opening.versionId;
   let state: BitState = { phase: 'loading' };
 
   function turnPage(versionId: string, writing: Writing) {
-    const key = `${versionId}/${held.size}`;
+    const key = `${versionId}/${++pagesTurned}`;
+    const lastKey = pages.get(versionId)?.key;
+    for (const [oldKey, page] of held) {
+      if (page.versionId === versionId && oldKey !== lastKey) held.delete(oldKey);
+    }
     pages.set(versionId, { key, writing });
     held.set(key, { versionId, writing });
   }
@@ -100,9 +108,9 @@ export function createBitSession(
       } else if (unsaved || (opening.isNew && !isStored)) {
         show(bit ?? blankBit(unsaved?.versions[0]?.id ?? newId(), now()));
       } else publish({ phase: 'missing' });
-    } catch {
+    } catch (error) {
       // With a bit on screen the text stays there, and its next save reports the storage.
-      if (!bit) publish({ phase: 'unreadable' });
+      if (!bit) publish({ phase: 'unreadable', cause: String(error) });
     }
   }
 
@@ -123,7 +131,9 @@ export function createBitSession(
 
   const writing = (versionId: string) => pages.get(versionId)?.writing ?? BLANK_WRITING;
 
-  function copyShown(describe: (shown: VersionDetails, names: string[]) => VersionChange['fields']) {
+  function copyShown(
+    describe: (shown: VersionDetails, names: string[]) => VersionChange['fields'],
+  ) {
     if (state.phase !== 'open') return;
     const { shown, versions } = state;
     const names = versions.map(({ name }) => name);

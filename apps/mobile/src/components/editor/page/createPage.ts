@@ -17,6 +17,8 @@ import { SCHEMA_EXTENSIONS } from './schema';
 const CARET_MARGIN_PX = 56;
 const MAX_HITS_LIT = 200;
 const UNDO_DEPTH = 500;
+/** How many other versions keep their undo history and caret. */
+const PAGES_REMEMBERED = 20;
 
 function caretStateOf(editor: Editor): CaretState {
   const { state } = editor;
@@ -113,6 +115,8 @@ export function createPage(
       if (key === pageKey) return;
       leftPages.set(pageKey, { state: view.state, scrollTop: scroller.scrollTop });
       pageKey = key;
+      const [oldest] = leftPages.keys();
+      if (oldest !== undefined && leftPages.size > PAGES_REMEMBERED) leftPages.delete(oldest);
       const left = leftPages.get(key);
       const doc = left?.state.doc ?? documentFrom(editor.schema, writing);
       const { plugins } = view.state;

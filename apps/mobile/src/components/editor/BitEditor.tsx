@@ -1,0 +1,186 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PushedHeader } from '@/components/common/PushedHeader';
+import { Screen } from '@/components/common/Screen';
+import { Sheet } from '@/components/common/Sheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useServices } from '@/hooks/useServices';
+import type { BitOutline, BitSession } from '@/services/editing/bitSession';
+import { SPACE, useStyles, type Theme } from '@/theme';
+import { AlternatesSheet } from './AlternatesSheet';
+import { BitBody } from './BitBody';
+import { BitDetailsForm } from './BitDetailsForm';
+import { BitSummary } from './BitSummary';
+import { CallbackPicker } from './CallbackPicker';
+import { CompareSheet } from './CompareSheet';
+import { LengthBar } from './LengthBar';
+import { placeOfHit, type HiddenPlace } from './placeOfHit';
+import { SaveFailureNotice } from './SaveFailureNotice';
+import { TitleField } from './TitleField';
+import { Toolbar } from './Toolbar';
+import { useBitActions } from './useBitActions';
+import { useBodyPage } from './useBodyPage';
+import { VersionBar } from './VersionBar';
+import { VersionMenu } from './VersionMenu';
+
+/** From this window width, a full line of text fits between the Library's list and the details. */
+const DETAILS_BESIDE_FROM_PT = 1_260;
+const DETAILS_WIDTH_PT = 304;
+
+type OpenSheet = HiddenPlace | { name: 'versions' | 'compare' | 'callback' | 'addToSet' };
+
+interface BitEditorProps {
+  session: BitSession;
+  bit: BitOutline;
+  /** The search that opened it, or empty. */
+  query: string;
+}
+
+export function BitEditor({ session, bit, query }: BitEditorProps) {
+  const { t } = useTranslation(['editor', 'common']);
+  const styles = useStyles(makeStyles);
+  const { newId } = useServices();
+  const detailsBeside = useWindowDimensions().width >= DETAILS_BESIDE_FROM_PT;
+  const [sheet, setSheet] = useState<OpenSheet | undefined>(() =>
+    placeOfHit(query, bit.details, session.writing(bit.shown.id)),
+  );
+  const { caret, run, wiring } = useBodyPage(!session.exists());
+  const isKeyboardUp = useIsKeyboardUp();
+  // Above a phone's keyboard there is room for the words or for the rest, not for both.
+  const onlyWords = !useIsWide() && isKeyboardUp && !!caret?.focused;
+
+  const close = useCallback(() => setSheet(undefined), []);
+  const showAlternates = useCallback(
+    (spanId: string | null) => setSheet({ name: 'alternates', spanId }),
+    [],
+  );
+  function open(next: OpenSheet) {
+    run({ name: 'blur' });
+    setSheet(next);
+  }
+  const addToSet = () => void session.settle().then(() => open({ name: 'addToSet' }));
+  const actions = useBitActions(session, addToSet);
+
+  const details = (
+    <BitDetailsForm
+      session={session}
+      bit={bit}
+      onAddToSet={addToSet}
+      onChooseSetup={() => open({ name: 'callback' })}
+      onLeave={close}
+    />
+  );
+
+  return (
+    <Screen testID="bit-editor">
+      <View style={styles.columns}>
+        <View style={styles.fill}>
+          <PushedHeader title={onlyWords ? t('versions.spoken', bit.shown) : undefined}>
+            {onlyWords ? (
+              <Button
+                variant="quiet"
+                label={t('common:done')}
+                onPress={() => run({ name: 'blur' })}
+              />
+            ) : (
+              actions.map((action) => <IconButton key={action.testID} {...action} />)
+            )}
+          </PushedHeader>
+          <SaveFailureNotice bitId={session.bitId} />
+          <View style={[styles.heading, onlyWords && styles.hidden]}>
+            <TitleField
+              title={bit.details.title}
+              onChange={(title) => session.editBit({ title })}
+              onDone={() => run({ name: 'focus' })}
+            />
+            {!detailsBeside && (
+              <BitSummary
+                bitId={session.bitId}
+                details={bit.details}
+                onPress={() => open({ name: 'details' })}
+              />
+            )}
+            <VersionBar session={session} bit={bit} onMenu={() => open({ name: 'versions' })} />
+          </View>
+          <View style={styles.paper}>
+            <BitBody
+              {...wiring}
+              session={session}
+              pageKey={bit.pageKey}
+              query={query}
+              onAlternates={showAlternates}
+            />
+            <LengthBar key={bit.shown.id} session={session} version={bit.shown} />
+          </View>
+          <Toolbar
+            caret={caret}
+            run={run}
+            onAlternates={() => run({ name: 'alternates', spanId: newId(), alternateId: newId() })}
+          />
+        </View>
+        {detailsBeside && (
+          <ScrollView
+            role="complementary"
+            aria-label={t('details.title')}
+            keyboardShouldPersistTaps="handled"
+            style={styles.side}
+            contentContainerStyle={styles.sideContent}
+          >
+            {details}
+          </ScrollView>
+        )}
+      </View>
+      <Sheet
+        open={sheet?.name === 'details' && !detailsBeside}
+        onClose={close}
+        title={t('details.title')}
+      >
+        {details}
+      </Sheet>
+      <VersionMenu
+        session={session}
+        bit={bit}
+        open={sheet?.name === 'versions'}
+        onClose={close}
+        onCompare={() => open({ name: 'compare' })}
+      />
+      {sheet?.name === 'alternates' && (
+        <AlternatesSheet
+          session={session}
+          bit={bit}
+          spanId={sheet.spanId}
+          onChoosePhrase={showAlternates}
+          run={run}
+          onClose={close}
+        />
+      )}
+      {sheet?.name === 'compare' && <CompareSheet session={session} bit={bit} onClose={close} />}
+      {sheet?.name === 'callback' && <CallbackPicker session={session} onClose={close} />}
+    </Screen>
+  );
+}
+
+const makeStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    columns: { flex: 1, flexDirection: 'row' },
+    heading: { gap: SPACE.xs, zIndex: 1 },
+    hidden: { display: 'none' },
+    paper: {
+      flex: 1,
+      borderTopWidth: 1,
+      borderTopColor: colors.outline,
+      backgroundColor: colors.listPage,
+    },
+    side: {
+      flexGrow: 0,
+      width: DETAILS_WIDTH_PT,
+      borderStartWidth: 1,
+      borderStartColor: colors.outline,
+    },
+    sideContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xl },
+  });
