@@ -10,7 +10,7 @@ const CHANGE_COST = 1e-7;
 
 /** A bit that Fit may add. Retired bits are never offered. */
 export interface FitCandidate {
-  bitId: string;
+  id: string;
   versionId: string;
   seconds: number;
   meanStars: number | null;
@@ -83,7 +83,7 @@ function trim({ entries, targetSec }: Timeline): Fit {
 type Offer = FitCandidate & { benchedId?: string };
 
 const offerFromBench = (entry: ResolvedBit): Offer => ({
-  bitId: entry.bitId,
+  id: entry.bitId,
   versionId: entry.version.id,
   seconds: entry.seconds,
   meanStars: entry.bit.record.mean,
@@ -96,7 +96,7 @@ function offersFor({ entries, bench }: Timeline, library: FitCandidate[]): Map<s
   const benched = bench.filter(isBit).filter(({ bit }) => bit.status !== 'retired');
   const offers = new Map<string, Offer>();
   for (const offer of [...benched.map(offerFromBench), ...library]) {
-    if (!offers.has(offer.bitId)) offers.set(offer.bitId, offer);
+    if (!offers.has(offer.id)) offers.set(offer.id, offer);
   }
   for (const { bitId } of entries.filter(isBit)) offers.delete(bitId);
   return offers;
@@ -112,7 +112,7 @@ function fill(set: SetList, timeline: Timeline, library: FitCandidate[], newId: 
 
   const offers = offersFor(timeline, library);
   const items = new Map<string, Item>();
-  for (const { bitId: id, seconds, meanStars, callbackToBitId, benchedId } of offers.values()) {
+  for (const { id, seconds, meanStars, callbackToBitId, benchedId } of offers.values()) {
     const value = worth(seconds, meanStars) - (benchedId ? CHANGE_COST / 4 : CHANGE_COST);
     const needsId = callbackToBitId !== null && told.has(callbackToBitId) ? null : callbackToBitId;
     items.set(id, { id, seconds, value, needsId });
@@ -120,10 +120,10 @@ function fill(set: SetList, timeline: Timeline, library: FitCandidate[], newId: 
 
   const orphans = entries.filter(isBit).filter((entry) => entry.setupProblem === 'missing');
   const fixed = new Set<string>();
-  for (const { id, bit } of orphans) {
-    if (!fixWithNeeds(bit.setup!.bitId, items, fixed) || secondsOf(fixed, items) > gapSec) {
+  for (const { id, bit, opener } of orphans) {
+    const settable = !opener && fixWithNeeds(bit.setup!.bitId, items, fixed);
+    if (!settable || secondsOf(fixed, items) > gapSec)
       return { reason: 'setupMissing', entryId: id };
-    }
   }
 
   const unplaced = chooseAround(fixed, items, gapSec);
@@ -141,7 +141,7 @@ function fill(set: SetList, timeline: Timeline, library: FitCandidate[], newId: 
     edits.push(
       offer.benchedId
         ? { type: 'move', entryId: offer.benchedId, place }
-        : { type: 'insert', entry: bitEntry(newId(), offer.bitId, offer.versionId), place },
+        : { type: 'insert', entry: bitEntry(newId(), offer.id, offer.versionId), place },
     );
   }
   for (const { id, bit } of orphans) placeAfterItsSetup(bit.setup!.bitId, id);

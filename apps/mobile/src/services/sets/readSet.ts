@@ -20,7 +20,7 @@ export const bitIdsOf = (entries: SetEntry[]) => [
 export const lengthOfVersion = ({ body, targetSec }: Version, wordsPerMinute: number) =>
   lengthOf({ words: targetSec === null ? countSpokenWords(body) : 0, targetSec }, wordsPerMinute);
 
-export async function readMaterial(db: Reader, bitIds: string[]): Promise<Material> {
+export async function readSetMaterial(db: Reader, bitIds: string[]): Promise<Material> {
   const bits = [...(await db.getMany('bit', bitIds)).values()];
   const setupIds = bits.flatMap((bit) => bit.callbackToBitId ?? []);
   const listed = await readListedBits(db, [...bitIds, ...setupIds]);
@@ -55,7 +55,7 @@ export interface SetSource {
 export async function readSetSource(db: Reader, setId: string): Promise<SetSource | null> {
   const set = await db.get('set', setId);
   if (!set || set.deleted) return null;
-  return { set, material: await readMaterial(db, bitIdsOf(allEntries(set))) };
+  return { set, material: await readSetMaterial(db, bitIdsOf(allEntries(set))) };
 }
 
 export interface ResolvedSet extends Omit<Timeline, 'entries' | 'bench'> {

@@ -42,9 +42,12 @@ export async function duplicateSet(tx: Transaction, setId: string, name: string)
 export async function editSet(
   tx: Transaction,
   setId: string,
-  edits: SetEdit[],
+  ...steps: SetEdit[][]
 ): Promise<Stamp | undefined> {
-  await tx.patch('set', [setId], (set) => ({ ...applyEdits(set, edits), updatedAt: tx.now }));
+  await tx.patch('set', [setId], (set) => ({
+    ...steps.reduce<SetList>(applyEdits, set),
+    updatedAt: tx.now,
+  }));
   return (await tx.get('set', setId))?.stamp;
 }
 

@@ -1,0 +1,145 @@
+import type { TextStyle, Writing } from '../records/version';
+import { STAGE_DIRECTION } from '../text/words';
+import { clockText } from '../time/clockText';
+import type { Length } from '../time/length';
+
+export interface PaperEntry extends Length {
+  label: string;
+  title: string;
+  startSec: number;
+  /** Already worded: the version's name, "Opener" and the like. */
+  note: string;
+  /** The body holds the active alternates. Null for an entry that is not a bit. */
+  writing: Pick<Writing, 'body' | 'formats'> | null;
+}
+
+export interface Paper {
+  name: string;
+  language: string;
+  entries: PaperEntry[];
+  /** Already worded, such as "Total 4:30 · Target 5:00". */
+  summary: string;
+  columns: { start: string; entry: string; length: string };
+}
+
+export const lengthText = ({ seconds, estimated }: Length) =>
+  `${estimated ? '~' : ''}${clockText(seconds)}`;
+
+const escaped = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+export const PAGE_MARGIN_PT = 42;
+/** Rows of this height in all, with the headings, fit on Letter, which is shorter than A4. */
+const LIST_HEIGHT_PT = 600;
+const ROWS_PER_PAGE = 20;
+const ROW_MAX_PT = 56;
+
+const page = (paper: Paper, style: string, content: string) => `<!DOCTYPE html>
+<html lang="${escaped(paper.language)}"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${escaped(paper.name)}</title>
+<style>
+@page { margin: ${PAGE_MARGIN_PT}pt }
+* { box-sizing: border-box; margin: 0; padding: 0 }
+body { color: #000; font: 13pt/1.5 Georgia, serif; overflow-wrap: anywhere }
+h1 { font-size: 24pt; line-height: 32pt }
+header { padding-bottom: 6pt; border-bottom: 2pt solid }
+header p, .time { font-family: Menlo, Consolas, monospace; white-space: nowrap }
+header p { font-weight: bold }
+${style}
+</style></head><body>
+<header><h1 dir="auto">${escaped(paper.name)}</h1><p>${escaped(paper.summary)}</p></header>
+${content}
+</body></html>`;
+
+/** To be read from a stool: one line an entry, as large as the page allows. */
+export function setListPage(paper: Paper): string {
+  const rowPt = Math.min(
+    ROW_MAX_PT,
+    LIST_HEIGHT_PT / Math.min(paper.entries.length, ROWS_PER_PAGE),
+  );
+  const style = `
+table { width: 100%; border-collapse: collapse; table-layout: fixed }
+th { font: bold 9pt/20pt sans-serif; text-align: start; text-transform: uppercase }
+tr { break-inside: avoid }
+td { height: ${Math.floor(rowPt)}pt; border-top: 0.5pt solid #999; line-height: 1.25 }
+h1, .entry { overflow: hidden; text-overflow: ellipsis; white-space: nowrap }
+.entry { font-size: ${Math.round(rowPt * 0.3 + 12)}pt; font-weight: bold }
+td.time { font-size: 15pt }
+th:first-child, th:last-child { width: 72pt }
+th:last-child, td:last-child { text-align: end }`;
+  const { start, entry, length } = paper.columns;
+  const headings = [start, entry, length].map((text) => `<th>${escaped(text)}</th>`);
+  const rows = paper.entries.map(
+    (row) =>
+      `<tr><td class="time">${clockText(row.startSec)}</td>` +
+      `<td class="entry" dir="auto">${escaped(row.label)}</td>` +
+      `<td class="time">${lengthText(row)}</td></tr>`,
+  );
+  return page(
+    paper,
+    style,
+    `<table><thead><tr>${headings.join('')}</tr></thead><tbody>${rows.join('\n')}</tbody></table>`,
+  );
+}
+
+const TAGS: Record<TextStyle | 'direction', string> = {
+  bold: 'b',
+  italic: 'i',
+  underline: 'u',
+  direction: 'small',
+};
+
+function writingHtml({ body, formats }: NonNullable<PaperEntry['writing']>): string {
+  const directions = [...body.matchAll(STAGE_DIRECTION)].map(({ index, 0: text }) => ({
+    start: index,
+    end: index + text.length,
+    style: 'direction' as const,
+  }));
+  const ranges = [...formats, ...directions];
+  const cuts = [...new Set([0, ...ranges.flatMap(({ start, end }) => [start, end])])];
+  cuts.sort((a, b) => a - b);
+  return cuts
+    .map((cut, index) =>
+      ranges
+        .filter(({ start, end }) => start <= cut && cut < end)
+        .reduce(
+          (html, { style }) => `<${TAGS[style]}>${html}</${TAGS[style]}>`,
+          escaped(body.slice(cut, cuts[index + 1])),
+        ),
+    )
+    .join('');
+}
+
+/** Every word of the set, each entry in its own version. */
+export function scriptPage(paper: Paper): string {
+  const style = `
+section { margin-top: 20pt }
+.heading { break-inside: avoid; break-after: avoid; margin-bottom: 4pt }
+h2 { font-size: 16pt; line-height: 1.3 }
+.time { font-size: 10pt; color: #444; white-space: normal }
+.words { white-space: pre-wrap; unicode-bidi: plaintext }
+small { font-size: inherit; font-style: italic; color: #555 }`;
+  const sections = paper.entries.map((entry) => {
+    const figures = [clockText(entry.startSec), lengthText(entry), entry.note].filter(Boolean);
+    return (
+      `<section><div class="heading"><p class="time">${escaped(figures.join(' · '))}</p>` +
+      `<h2 dir="auto">${escaped(entry.title)}</h2></div>` +
+      `${entry.writing ? `<p class="words">${writingHtml(entry.writing)}</p>` : ''}</section>`
+    );
+  });
+  return page(paper, style, sections.join('\n'));
+}
+
+const lineOf = (entry: PaperEntry, name: string) =>
+  `${clockText(entry.startSec)}  ${name} (${lengthText(entry)})`;
+
+export function setListText({ name, summary, entries }: Paper): string {
+  return [name, summary, '', ...entries.map((entry) => lineOf(entry, entry.label))].join('\n');
+}
+
+export function scriptText({ name, summary, entries }: Paper): string {
+  const sections = entries.map((entry) =>
+    [lineOf(entry, entry.title), entry.writing?.body].filter(Boolean).join('\n'),
+  );
+  return [`${name}\n${summary}`, ...sections].join('\n\n');
+}
