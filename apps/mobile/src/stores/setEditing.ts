@@ -3,11 +3,16 @@ import { allEntries, applyEdits, type SetEdit } from '@notebook/domain/sets/edit
 import { editsBetween } from '@notebook/domain/sets/editsBetween';
 import type { Material } from '@notebook/domain/sets/material';
 import { timelineOf, type Timeline } from '@notebook/domain/sets/timeline';
-import { storageFailureOf } from '@/services/db/storageError';
 import type { Services } from '@/services/services';
 import { bitIdsOf, type SetSource } from '@/services/sets/readSet';
 import { editSet } from '@/services/sets/writeSet';
-import { isUnread, selectSetEditing, setEditsActions, type PendingEdits } from './setEditsSlice';
+import {
+  isUnread,
+  selectSetEditing,
+  setEditsActions,
+  type PendingEdits,
+  type Step,
+} from './setEditsSlice';
 import { setsApi } from './setsApi';
 import type { AppDispatch, RootState } from './store';
 
@@ -49,7 +54,7 @@ const saveSet =
           : setEditsActions.setGone({ setId }),
       );
     } catch (error) {
-      dispatch(setEditsActions.saveFailed({ setId, failure: storageFailureOf(error) }));
+      dispatch(setEditsActions.saveFailed({ setId, failure: String(error) }));
       setTimeout(() => void dispatch(saveSet(setId)), SAVE_RETRY_MS);
       return;
     }
@@ -63,7 +68,7 @@ export type Plan = (shown: ShownSet) => SetEdit[];
  * `arriving` describes bits that it adds. Gives the result, or null if nothing changed.
  */
 export const changeSet =
-  (setId: string, plan: Plan, arriving: Material = {}): Thunk<ShownSet | null> =>
+  (setId: string, plan: Plan, arriving: Material = {}): Thunk<(ShownSet & { step: Step }) | null> =>
   (dispatch, getState) => {
     const source = setsApi.endpoints.setSource.select(setId)(getState()).data;
     if (!source) return null;
@@ -84,12 +89,24 @@ export const changeSet =
     const step = { undo, redo, material };
     dispatch(setEditsActions.stepMade({ setId, step, readStamp: source.set.stamp }));
     void dispatch(saveSet(setId));
-    return shown();
+    return { ...shown(), step };
   };
 
 export const retraceSet =
   (setId: string, way: 'undo' | 'redo'): Thunk<void> =>
   (dispatch) => {
     dispatch(setEditsActions.stepRetraced({ setId, way }));
+    void dispatch(saveSet(setId));
+  };
+
+/** For a toast's Undo, which means one step, whatever has been done since. */
+export const takeBackStep =
+  (setId: string, step: Step): Thunk<void> =>
+  (dispatch, getState) => {
+    const { done } = selectSetEditing(getState(), setId);
+    if (done.at(-1) === step) return dispatch(retraceSet(setId, 'undo'));
+    if (!done.includes(step)) return;
+    const reverse = { ...step, undo: step.redo, redo: step.undo };
+    dispatch(setEditsActions.stepMade({ setId, step: reverse, readStamp: '' }));
     void dispatch(saveSet(setId));
   };

@@ -1,7 +1,7 @@
 import type { Stamp } from '@notebook/domain/records/stamp';
 import type { SetEdit } from '@notebook/domain/sets/edits';
 import type { Material } from '@notebook/domain/sets/material';
-import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { rootReducer } from './rootReducer';
 
 const UNDO_STEPS_MAX = 200;
@@ -84,16 +84,13 @@ const slice = createSlice({
       delete state[payload.setId];
     },
   },
-  selectors: { selectSetEditing: (state, setId: string) => state[setId] ?? NOT_EDITED },
 });
 
 export const isUnread = ({ savedAs }: PendingEdits, readStamp: Stamp) =>
   savedAs === null || savedAs > readStamp;
 
-declare module './rootReducer' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It merges into the root's.
-  interface LazySlices extends WithSlice<typeof slice> {}
-}
-
 export const setEditsActions = slice.actions;
-export const { selectSetEditing } = slice.injectInto(rootReducer).selectors;
+const { selectSlice } = slice.injectInto(rootReducer);
+
+export const selectSetEditing = (state: object, setId: string) =>
+  selectSlice(state)[setId] ?? NOT_EDITED;

@@ -22,8 +22,8 @@ export type FitRefusal =
   | { reason: 'fixedTooLong'; fixedSec: number }
   /** A callback that has to stay has no setup, and none can be given to it. */
   | { reason: 'setupMissing'; entryId: string }
-  | { reason: 'everyBitTooLong' | 'alreadyExact' | 'nothingToAdd' }
-  | { reason: 'gapTooSmall'; gapSec: number };
+  | { reason: 'everyBitTooLong' | 'alreadyExact' }
+  | { reason: 'nothingToAdd'; gapSec: number };
 
 export type Fit = { edits: SetEdit[] } | FitRefusal;
 
@@ -128,8 +128,7 @@ function fill(set: SetList, timeline: Timeline, library: FitCandidate[], newId: 
 
   const unplaced = chooseAround(fixed, items, gapSec);
   if (unplaced.size === 0) {
-    if (gapSec === 0) return { reason: 'alreadyExact' };
-    return offers.size === 0 ? { reason: 'nothingToAdd' } : { reason: 'gapTooSmall', gapSec };
+    return gapSec === 0 ? { reason: 'alreadyExact' } : { reason: 'nothingToAdd', gapSec };
   }
 
   const edits: SetEdit[] = [];

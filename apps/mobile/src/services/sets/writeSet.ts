@@ -4,6 +4,7 @@ import { append, bitEntry } from '@notebook/domain/sets/arrange';
 import { applyEdits, type SetEdit } from '@notebook/domain/sets/edits';
 import { readListedBits } from '../db/listedBits';
 import type { Transaction } from '../db/transaction';
+import { bitIdsOf } from './readSet';
 
 /** The tight five. */
 export const DEFAULT_TARGET_SEC = 300;
@@ -51,18 +52,25 @@ export async function editSet(
   return (await tx.get('set', setId))?.stamp;
 }
 
-/** Adds the bits in their active versions. Gives the edits that take just those out again. */
+/** Hours of material. More than this at once is a slip of "select all", not a set. */
+export const BITS_PER_ADD_MAX = 500;
+
+/** Adds the bits in their active versions. `undo` takes just those entries out again. */
 export async function addBitsToSet(
   tx: Transaction,
   setId: string,
   bitIds: string[],
-): Promise<SetEdit[]> {
+): Promise<{ undo: SetEdit[]; repeats: number }> {
   const set = await tx.get('set', setId);
-  if (!set) return [];
+  if (!set) return { undo: [], repeats: 0 };
   const listed = await readListedBits(tx, bitIds);
   const entries = bitIds
     .flatMap((bitId) => listed.get(bitId) ?? [])
     .map(({ id, versionId }) => bitEntry(tx.newId(), id, versionId));
   await editSet(tx, setId, append(set, entries));
-  return entries.map(({ id }) => ({ type: 'remove', entryId: id }));
+  const present = new Set(bitIdsOf(set.entries));
+  return {
+    undo: entries.map(({ id }) => ({ type: 'remove', entryId: id })),
+    repeats: entries.filter(({ bitId }) => present.has(bitId)).length,
+  };
 }

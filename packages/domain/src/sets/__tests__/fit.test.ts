@@ -76,8 +76,8 @@ test.each([
   [{ entries: [slot('crowd', 400)] }, [], { reason: 'fixedTooLong', fixedSec: 400 }],
   [{ entries: [entry('a')], targetSec: 30 }, [], { reason: 'everyBitTooLong' }],
   [{ entries: [entry('a')], targetSec: 60 }, ['b'], { reason: 'alreadyExact' }],
-  [{ entries: [entry('a')] }, ['a'], { reason: 'nothingToAdd' }],
-  [{ entries: [entry('a')], targetSec: 70 }, ['b'], { reason: 'gapTooSmall', gapSec: 10 }],
+  [{ entries: [entry('a')] }, ['a'], { reason: 'nothingToAdd', gapSec: 240 }],
+  [{ entries: [entry('a')], targetSec: 70 }, ['b'], { reason: 'nothingToAdd', gapSec: 10 }],
   [{ entries: [entry('back')] }, ['b'], { reason: 'setupMissing', entryId: 'back' }],
 ])('when nothing fits it says why: %#', (fields, library, refusal) => {
   const bits = { a: { seconds: 60 }, b: { seconds: 20 }, back: { seconds: 5, setupId: 'a' } };

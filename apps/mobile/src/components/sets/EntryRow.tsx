@@ -1,0 +1,143 @@
+import { clockText } from '@notebook/domain/time/clockText';
+import { memo, type KeyboardEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Press } from '@/components/ui/Press';
+import { SPACE, useStyles, type Theme } from '@/theme';
+import { Block } from './drag/Block';
+import type { DragController } from './drag/dragController';
+import { Draggable } from './drag/Draggable';
+import { EntryFacts } from './EntryFacts';
+import { bitName, type AnyEntry } from './setText';
+import type { SetActions } from './useSetActions';
+
+export interface RowHost {
+  actions: SetActions;
+  controller: DragController;
+  open(entryId: string): void;
+  /** Keeps each row's view, for handing on the keyboard's focus. */
+  attach(entryId: string, view: View | null): void;
+  /** Call it just before an entry leaves its list. */
+  passFocus(entryId: string): void;
+}
+
+interface EntryRowProps {
+  entry: AnyEntry;
+  host: RowHost;
+  /** These follow a drag, while `entry` waits for the drop. No start means the bench. */
+  startSec: number | undefined;
+  timeRunsOut: boolean;
+  shift: number | undefined;
+  /** Being dragged, or just added. */
+  lit: boolean;
+}
+
+function Row({ entry, host, startSec, timeRunsOut, shift, lit }: EntryRowProps) {
+  const { t } = useTranslation('sets');
+  const styles = useStyles(makeStyles);
+  const { actions, controller } = host;
+  const benched = entry.startSec === undefined;
+  const title = bitName(entry.label);
+  const commands = {
+    moveUp: () => actions.step(entry, -1),
+    moveDown: () => actions.step(entry, 1),
+    remove: () => actions.remove(entry),
+  };
+
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.altKey && event.key === 'ArrowUp') commands.moveUp();
+    else if (event.altKey && event.key === 'ArrowDown') commands.moveDown();
+    else if ((event.key === 'Delete' || event.key === 'Backspace') && !event.repeat) {
+      host.passFocus(entry.id);
+      commands.remove();
+    } else return;
+    event.preventDefault();
+  }
+
+  return (
+    <Block id={entry.id} controller={controller} shift={shift} role="listitem">
+      <Draggable
+        controller={controller}
+        cargo={{ entry, label: title, onDrop: (place) => actions.move(entry, place) }}
+        onSwipedAway={commands.remove}
+      >
+        <View
+          testID={benched ? 'bench-entry' : 'set-entry'}
+          style={[styles.row, timeRunsOut && styles.late, lit && styles.lit]}
+        >
+          <Press
+            ref={(view) => host.attach(entry.id, view)}
+            onPress={() => host.open(entry.id)}
+            accessibilityActions={COMMANDS.map((name) => ({ name, label: t(`entry.${name}`) }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              commands[nativeEvent.actionName as keyof typeof commands]()
+            }
+            {...{ onKeyDown, 'aria-keyshortcuts': 'Alt+ArrowUp Alt+ArrowDown Delete' }}
+            outerStyle={styles.grows}
+            style={styles.content}
+          >
+            <View style={styles.start}>
+              <AppText variant="time" tone={timeRunsOut ? 'bad' : 'accent'}>
+                {startSec === undefined ? '' : clockText(startSec)}
+              </AppText>
+              {timeRunsOut && (
+                <AppText variant="tabLabel" tone="bad">
+                  {t('entry.timeRunsOut')}
+                </AppText>
+              )}
+            </View>
+            <View style={styles.text}>
+              <AppText variant="rowTitle" tone={benched ? 'second' : 'main'} numberOfLines={2}>
+                {title}
+              </AppText>
+              <EntryFacts entry={entry} />
+            </View>
+          </Press>
+          <IconButton
+            icon={benched ? 'arrow-up-circle-outline' : 'arrow-down-circle-outline'}
+            label={t(benched ? 'entry.fromBenchNamed' : 'entry.toBenchNamed', { title })}
+            testID={benched ? 'entry-put-back' : 'entry-bench'}
+            onPress={() => {
+              host.passFocus(entry.id);
+              (benched ? actions.putBack : actions.bench)(entry);
+            }}
+          />
+        </View>
+      </Draggable>
+    </Block>
+  );
+}
+
+const COMMANDS = ['moveUp', 'moveDown', 'remove'] as const;
+
+/** Every edit makes all entries anew, so they are compared by their fields. */
+export const EntryRow = memo(
+  Row,
+  ({ entry: before, ...was }, { entry: after, ...is }) =>
+    shallowEqual(was, is) && shallowEqual(before, after),
+);
+
+const makeStyles = ({ colors, accent, tones }: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingEnd: SPACE.sm,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.separator,
+    },
+    late: { backgroundColor: tones.bad.highlight },
+    lit: { backgroundColor: accent.highlight },
+    grows: { flex: 1 },
+    content: {
+      flexDirection: 'row',
+      gap: SPACE.sm,
+      paddingVertical: 10,
+      paddingStart: SPACE.gutter,
+    },
+    start: { minWidth: 52, gap: 6, paddingTop: 2 },
+    text: { flex: 1, gap: 2 },
+  });
