@@ -13,6 +13,8 @@ export interface Hit {
 
 /** Short, so that the match stays in sight on a narrow phone. */
 const LEAD_MAX_CHARS = 28;
+/** What two lines of a row's title hold on a narrow phone. */
+const TITLE_IN_SIGHT_CHARS = 56;
 const EXCERPT_MAX_CHARS = 160;
 /** More than an excerpt can show of a word that matters. */
 const MARKS_PER_TERM = 6;
@@ -38,7 +40,9 @@ function excerptOf(text: string, ranges: Range[], focus: Range): NonNullable<Hit
 /** Points at the source that holds most of the terms which the row's title does not show. */
 export function locateHit(title: string, sources: Source[], terms: Term[]): Hit | null {
   const titleMarks = findMatches(title, terms);
-  const inTitle = matchesByTerm(title, terms, 1).map((ranges) => ranges.length > 0);
+  const inTitle = matchesByTerm(title, terms, 1).map(
+    ([first]) => first !== undefined && first.start < TITLE_IN_SIGHT_CHARS,
+  );
   const wanted = inTitle.filter((found) => !found).length;
   if (wanted === 0) return { place: { kind: 'title' }, titleMarks, excerpt: null };
 

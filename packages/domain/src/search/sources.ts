@@ -2,9 +2,12 @@ import type { Bit } from '../records/bit';
 import type { Version } from '../records/version';
 import { APOSTROPHES, foldForSearch } from './fold';
 
-/** Where in a bit a text stands. Another kind of searchable text is one more member. */
+/**
+ * Where in a bit a text stands; `body` is that of its only version. Another kind of searchable
+ * text is one more member.
+ */
 export type Place =
-  | { kind: 'title' | 'cue' | 'notes' | 'label' }
+  | { kind: 'title' | 'body' | 'cue' | 'notes' | 'label' }
   | { kind: 'version' | 'alternate'; versionId: string; versionName: string };
 
 export interface Source {
@@ -21,7 +24,11 @@ export function sourcesOf(bit: Bit, versions: Version[], labelNames: string[]): 
     text,
   });
   const sources: Source[] = [
-    ...activeFirst.map((version) => within('version', version, version.body)),
+    ...activeFirst.map((version): Source =>
+      versions.length > 1
+        ? within('version', version, version.body)
+        : { place: { kind: 'body' }, text: version.body },
+    ),
     { place: { kind: 'title' }, text: bit.title },
     { place: { kind: 'cue' }, text: bit.cue },
     ...activeFirst.flatMap((version) =>

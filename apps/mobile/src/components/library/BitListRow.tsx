@@ -53,7 +53,7 @@ export function BitListRow({ row, children, ...rest }: BitListRowProps) {
         />
       )}
       <View style={styles.facts}>
-        {hit && hit.place.kind !== 'title' && (
+        {hit && hit.place.kind !== 'title' && hit.place.kind !== 'body' && (
           <AppText variant="tag" tone="accent">
             {t(`place.${hit.place.kind}`, { versionName: '', ...hit.place })}
           </AppText>

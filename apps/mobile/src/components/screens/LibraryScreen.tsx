@@ -112,7 +112,7 @@ export function LibraryScreen() {
         )}
         empty={
           <EmptyState
-            icon="mic-outline"
+            icon="create-outline"
             title={t('empty.title')}
             body={t('empty.body')}
             action={{ label: t('newBit'), icon: 'add', testID: 'empty-new', onPress: newBit }}
