@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { heldCaptures, holdCapture, saveCaptures, type Capture } from '@/services/material/capture';
 import { useServices } from './useServices';
 
@@ -10,7 +10,9 @@ export function useCaptureQueue() {
   const [waiting] = useState(() => new Set(heldCaptures(services)));
   const [failure, setFailure] = useState<{ error: unknown; captures: Capture[] } | null>(null);
 
-  const retry = useCallback(async (): Promise<boolean> => {
+  const lastTry = useRef(Promise.resolve(true));
+
+  const saveWaiting = useCallback(async (): Promise<boolean> => {
     const captures = [...waiting];
     if (captures.length === 0) return true;
     return saveCaptures(services, captures).then(
@@ -20,11 +22,17 @@ export function useCaptureQueue() {
         return true;
       },
       (error: unknown) => {
-        setFailure(waiting.size > 0 ? { error, captures: [...waiting] } : null);
+        setFailure({ error, captures: [...waiting] });
         return false;
       },
     );
   }, [services, waiting]);
+
+  // One try at a time, so that ideas saved during a slow write share the next one.
+  const retry = useCallback(
+    () => (lastTry.current = lastTry.current.then(saveWaiting)),
+    [saveWaiting],
+  );
 
   useEffect(() => void retry(), [retry]);
   useEffect(() => {

@@ -33,9 +33,10 @@ export async function saveCaptures({ notebook, drafts }: Services, captures: Cap
       'bit',
       captures.map(({ bitId }) => bitId),
     );
+    const labels = await tx.all('label');
     for (const { bitId, text } of captures) {
       if (saved.has(bitId)) continue;
-      const { body, labelNames } = readCapture(text, await tx.all('label'));
+      const { body, labelNames } = readCapture(text, labels);
       createBit(tx, { id: bitId, labelIds: await ensureLabels(tx, labelNames) }, { body });
     }
   });
