@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ALL_BITS, type BitFilter } from '@/services/db/bitList';
 import type { CountedLabel } from '@/services/db/labelList';
 import { SPACE } from '@/theme';
+import { CountedChip } from './CountedChip';
 import { labelsForChips, toggled } from './filters';
 
 interface FilterChipsProps extends Omit<BitFilter, 'query'> {
@@ -39,15 +40,13 @@ export const FilterChips = memo(function FilterChips(props: FilterChipsProps) {
     >
       {status && removable(t(`status.${status}`), { status: null })}
       {sort !== ALL_BITS.sort && removable(t(`sort.${sort}`), { sort: ALL_BITS.sort })}
-      {shown.map(({ id, name, color, count }) => (
-        <Chip
-          key={id}
+      {shown.map((label) => (
+        <CountedChip
+          key={label.id}
           testID={`${testIDPrefix}-label`}
-          label={name}
-          color={color}
-          count={count}
-          selected={labelIds.includes(id)}
-          onPress={() => onChange({ labelIds: toggled(labelIds, id) })}
+          label={label}
+          selected={labelIds.includes(label.id)}
+          onPress={() => onChange({ labelIds: toggled(labelIds, label.id) })}
         />
       ))}
       {labels.some((label) => label.count > 0 && !shown.includes(label)) && (

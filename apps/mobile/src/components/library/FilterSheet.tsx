@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ALL_BITS, BIT_SORTS, type BitFilter } from '@/services/db/bitList';
 import type { CountedLabel } from '@/services/db/labelList';
 import { ChipGroup } from './ChipGroup';
+import { CountedChip } from './CountedChip';
 import { toggled } from './filters';
 
 interface FilterSheetProps {
@@ -62,14 +63,12 @@ export function FilterSheet({ filter, labels, onChange, onClose }: FilterSheetPr
       </ChipGroup>
       {labels.length > 0 && (
         <ChipGroup title={t('filter.labels')}>
-          {labels.map(({ id, name, color, count }) => (
-            <Chip
-              key={id}
-              label={name}
-              color={color}
-              count={count}
-              selected={filter.labelIds.includes(id)}
-              onPress={() => onChange({ labelIds: toggled(filter.labelIds, id) })}
+          {labels.map((label) => (
+            <CountedChip
+              key={label.id}
+              label={label}
+              selected={filter.labelIds.includes(label.id)}
+              onPress={() => onChange({ labelIds: toggled(filter.labelIds, label.id) })}
             />
           ))}
         </ChipGroup>

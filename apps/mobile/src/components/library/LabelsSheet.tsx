@@ -15,6 +15,7 @@ import { useServices } from '@/hooks/useServices';
 import { ensureLabels } from '@/services/material/labels';
 import { useLabelsQuery } from '@/stores/libraryApi';
 import { ChipGroup } from './ChipGroup';
+import { CountedChip } from './CountedChip';
 import { LabelForm } from './LabelForm';
 
 /** All labels, and the form for the one that is picked. */
@@ -58,12 +59,10 @@ export function LabelsSheet({ onClose }: { onClose: () => void }) {
           <ChipGroup>
             {isNew && <Chip icon="add" label={t('labels.create', { name })} onPress={create} />}
             {suggestLabels(byName, name).map((label) => (
-              <Chip
+              <CountedChip
                 key={label.id}
                 testID="label-edit"
-                label={label.name}
-                color={label.color}
-                count={label.count}
+                label={label}
                 trailingIcon="chevron-forward"
                 onPress={() => setEditedId(label.id)}
               />

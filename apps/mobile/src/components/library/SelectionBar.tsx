@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MenuSheet } from '@/components/common/MenuSheet';
+import { AddToSetSheet } from '@/components/sets/AddToSetSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
@@ -56,6 +57,7 @@ export function SelectionBar({ bitIds, onDeleted }: SelectionBarProps) {
     <View style={styles.bar}>
       {action('label', 'pricetag-outline', t('select.label'), () => setSheet('label'))}
       {action('status', 'flag-outline', t('select.status'), () => setSheet('status'))}
+      {action('set', 'list-outline', t('select.addToSet'), () => setSheet('set'))}
       {action('delete', 'trash-outline', t('common:delete'), async () => {
         if (await deleteBits(bitIds)) onDeleted();
       })}
@@ -69,6 +71,7 @@ export function SelectionBar({ bitIds, onDeleted }: SelectionBarProps) {
           onPress: () => mark(status),
         }))}
       />
+      <AddToSetSheet open={sheet === 'set'} bitIds={bitIds} onClose={close} />
     </View>
   );
 }
