@@ -1,10 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type InitialState,
-  type ParamListBase,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,12 +74,7 @@ function usePreloadedScreens() {
   }, []);
 }
 
-interface NavigationProps {
-  /** Starts here rather than at the link that opened the app; see `stateForPath`. */
-  initialState?: InitialState;
-}
-
-export function Navigation({ initialState }: NavigationProps) {
+export function Navigation() {
   const { t } = useTranslation(AREAS);
   const { scheme, colors } = useTheme();
   const theme = useMemo(
@@ -100,7 +90,6 @@ export function Navigation({ initialState }: NavigationProps) {
     <NavigationContainer
       theme={theme}
       linking={linking}
-      initialState={initialState}
       documentTitle={{
         formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
       }}

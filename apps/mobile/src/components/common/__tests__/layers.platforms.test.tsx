@@ -1,0 +1,64 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useToast } from '@/hooks/useToast';
+import { FeedbackProvider } from '../FeedbackProvider';
+import { MenuSheet } from '../MenuSheet';
+import { PromptSheet } from '../PromptSheet';
+import { Sheet } from '../Sheet';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+function show(Kind, props) {
+  function Host() {
+    const [open, setOpen] = useState(true);
+    return <Kind open={open} onClose={() => setOpen(false)} title="Versions" {...props} />;
+  }
+  render(<Host />, { wrapper: FeedbackProvider });
+}
+
+test('a sheet asks a question above itself, shows one Undo, and closes', async () => {
+  const onUndo = jest.fn();
+  function Remove() {
+    const confirm = useConfirm();
+    const toast = useToast();
+    async function remove() {
+      if (await confirm({ title: 'Sure?', confirmLabel: 'Yes' }))
+        toast({ message: 'Gone', onUndo });
+    }
+    return <Button label="Remove" onPress={remove} />;
+  }
+  show(Sheet, { list: true, children: <Remove /> });
+  await press('Remove');
+  await press('Yes');
+  await press('Undo');
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  await gone('Gone');
+  await press('Close');
+  await gone('Versions');
+});
+
+test('a menu closes and runs the chosen item', async () => {
+  const onPress = jest.fn();
+  show(MenuSheet, { items: [false, { label: 'Duplicate', onPress }] });
+  await press('Duplicate');
+  expect(onPress).toHaveBeenCalledTimes(1);
+  await gone('Versions');
+});
+
+test('a prompt refuses a blank name, and keeps the text when saving fails', async () => {
+  const onSubmit = jest.fn().mockRejectedValueOnce(new Error('database or disk is full'));
+  show(PromptSheet, { label: 'Name', onSubmit });
+  await press('Save');
+  await screen.findByText('Type a name first.');
+
+  fireEvent.changeText(screen.getByTestId('prompt-input'), ' Clean ');
+  await press('Save');
+  await screen.findByText(/out of space/);
+  expect(screen.getByTestId('prompt-input')).toHaveDisplayValue(' Clean ');
+  await press('Save');
+  await gone('Versions');
+  expect(onSubmit.mock.calls).toEqual([['Clean'], ['Clean']]);
+});
