@@ -1,4 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { registerRootComponent } from 'expo';
 import { App } from '@/core/App';
+
+// Fetched while the notebook opens, so that the first screen has its icons.
+void Ionicons.loadFont();
 
 registerRootComponent(App);

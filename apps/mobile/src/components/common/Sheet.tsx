@@ -1,4 +1,5 @@
-import { useEffect, useRef, type ReactNode, type Ref } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type ReactNode, type Ref, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modalize } from 'react-native-modalize';
@@ -42,6 +43,9 @@ export function Sheet({ open, ...rest }: SheetProps) {
 function OpenSheet(props: Omit<SheetProps, 'open'>) {
   const panel = useRef<Modalize>(null);
   const dismiss = () => panel.current?.close();
+  const navigation = useContext(NavigationContext);
+  // A link or the browser's Back can change the screen underneath.
+  useEffect(() => navigation?.addListener('blur', () => panel.current?.close()), [navigation]);
   return (
     <Layer label={props.title} onDismiss={dismiss}>
       <Panel {...props} panel={panel} dismiss={dismiss} />
@@ -50,7 +54,7 @@ function OpenSheet(props: Omit<SheetProps, 'open'>) {
 }
 
 interface PanelProps extends Omit<SheetProps, 'open'> {
-  panel: React.RefObject<Modalize | null>;
+  panel: RefObject<Modalize | null>;
   dismiss: () => void;
 }
 

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { createPortal } from 'react-dom';
+import { makeLiveRegion } from '@/services/device/liveRegion.web';
 import type { TopWindowProps } from './TopWindow';
 
 const COVER = {
@@ -61,6 +62,7 @@ export function TopWindow({ label, onDismiss, children }: TopWindowProps) {
       }}
     >
       {shown && children}
+      <div ref={makeLiveRegion} />
     </dialog>,
     document.body,
   );

@@ -29,6 +29,7 @@ export function Input({ invalid, leading, trailing, boxStyle, style, ...rest }: 
       <TextInput
         placeholderTextColor={colors.textQuiet}
         selectionColor={accent.fill}
+        autoComplete="off"
         keyboardAppearance={scheme}
         aria-invalid={invalid}
         {...rest}

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -8,7 +8,11 @@ import { MenuSheet } from '../MenuSheet';
 import { PromptSheet } from '../PromptSheet';
 import { Sheet } from '../Sheet';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 function show(Kind, props) {
