@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
 import { Sheet } from '@/components/common/Sheet';
+import { AddToSetSheet } from '@/components/sets/AddToSetSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
@@ -160,6 +161,7 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
       )}
       {sheet?.name === 'compare' && <CompareSheet session={session} bit={bit} onClose={close} />}
       {sheet?.name === 'callback' && <CallbackPicker session={session} onClose={close} />}
+      {sheet?.name === 'addToSet' && <AddToSetSheet open bitIds={[session.bitId]} onClose={close} />}
     </Screen>
   );
 }

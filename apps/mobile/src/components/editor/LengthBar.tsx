@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-start',
+    justifyContent: 'space-between',
     gap: SPACE.md,
     paddingHorizontal: SPACE.gutter,
     paddingVertical: 6,
@@ -89,6 +90,8 @@ const styles = StyleSheet.create({
   figures: { justifyContent: 'center', minHeight: TARGET_PT + 2, maxWidth: '55%' },
   field: {
     flex: 1,
+    // Too narrow for the hint to stand beside the box, which would then jump under the pointer.
+    maxWidth: 220,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

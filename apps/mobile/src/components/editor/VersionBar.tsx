@@ -63,13 +63,20 @@ export function VersionBar({ session, bit, onMenu }: VersionBarProps) {
           })}
         </View>
       </ScrollView>
-      <IconButton
-        icon="add"
-        tone="accent"
-        label={t('versions.new')}
+      <Press
+        aria-label={t('versions.new')}
         testID="version-new"
         onPress={session.newVersion}
-      />
+        outerStyle={bit.versions.length === 1 && styles.strip}
+        style={styles.add}
+      >
+        <Icon name="add" tone="accent" />
+        {bit.versions.length === 1 && (
+          <AppText variant="control" tone="accent" numberOfLines={1} style={styles.strip}>
+            {t('versions.new')}
+          </AppText>
+        )}
+      </Press>
       <Button
         variant="quiet"
         compact
@@ -117,6 +124,14 @@ const makeStyles = ({ colors }: Theme) =>
       backgroundColor: colors.chip,
     },
     shownTab: { backgroundColor: colors.listPage, borderBottomWidth: 0, paddingBottom: 1 },
+    add: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 2,
+      minHeight: TARGET_PT,
+      paddingHorizontal: SPACE.md,
+      borderRadius: CORNER.cell,
+    },
     name: { maxWidth: 120 },
     atEnd: { marginStart: 'auto' },
   });

@@ -36,6 +36,13 @@ function caretStateOf(editor: Editor): CaretState {
   };
 }
 
+/** Undoing the deletion of a selection should not also undo the typing just before it. */
+const selectionEndsUndoStep = () =>
+  new Plugin({
+    appendTransaction: (_transactions, before, state) =>
+      before.selection.empty && !state.selection.empty ? closeHistory(state.tr) : null,
+  });
+
 export type RichPage = ReturnType<typeof createPage>;
 
 /** The rich text editor inside `scroller`. It shows one page at a time and keeps each one's undo. */
@@ -64,6 +71,7 @@ export function createPage(
       pastePlugin(() => events().onRefuse('tooLong')),
       directionsPlugin(),
       hitsPlugin(),
+      selectionEndsUndoStep(),
       new Plugin({ props: { attributes } }),
     ],
   });

@@ -51,6 +51,8 @@ const WORD_PART = new RegExp(`^(?:(?![${UNSPACED_RANGES}])[\\p{L}\\p{N}\\p{M}])+
 function finishLastWord(tr: Transaction, typing: Transaction) {
   const [step, ...others] = typing.steps;
   if (!(step instanceof ReplaceStep) || others.length > 0) return;
+  // Set by a paste or a drop.
+  if (typing.getMeta('uiEvent')) return;
   const { content } = step.slice;
   const typed = content.childCount === 1 ? content.firstChild : null;
   if (!typed?.text || phraseIdOf(typed) || !WORD_PART.test(typed.text)) return;
