@@ -120,34 +120,36 @@ test('alternates follow the text, and outlive its deletion', async ({ page }) =>
   await expect(byId(page, 'alternate-text').nth(1)).toHaveValue('a grand piano');
 });
 
-test('a paste keeps styles and line breaks, and nothing else', { tag: '@desktop' }, async ({
-  page,
-}) => {
-  await page.goto('/');
-  await startBit(page);
-  await paste(page, {
-    'text/html':
-      '<h1 style="color:red">One <b>bold</b></h1><script>throw 1</script><img src="http://example.invalid/a.png">' +
-      '<div><i>two</i><br>\n<a href="/x">three</a><br></div><div><br></div><ul><li><u>four</u></li></ul>',
-  });
-  await page.keyboard.press('Enter');
-  await byId(page, 'format-underline').click();
-  await paste(page, { 'text/plain': 'five\r\n\r\n' });
-  await page.keyboard.type('<script>f**k** ');
-  await page.keyboard.press('ControlOrMeta+b');
-  await page.keyboard.type('loud');
-  await paste(page, { 'text/plain': 'ha '.repeat(70_000) });
-  await expect(page.getByText('Use Import').first()).toBeVisible();
+test(
+  'a paste keeps styles and line breaks, and nothing else',
+  { tag: '@desktop' },
+  async ({ page }) => {
+    await page.goto('/');
+    await startBit(page);
+    await paste(page, {
+      'text/html':
+        '<h1 style="color:red">One <b>bold</b></h1><script>throw 1</script><img src="http://example.invalid/a.png">' +
+        '<div><i>two</i><br>\n<a href="/x">three</a><br></div><div><br></div><ul><li><u>four</u></li></ul>',
+    });
+    await page.keyboard.press('Enter');
+    await byId(page, 'format-underline').click();
+    await paste(page, { 'text/plain': 'five\r\n\r\n' });
+    await page.keyboard.type('<script>f**k** ');
+    await page.keyboard.press('ControlOrMeta+b');
+    await page.keyboard.type('loud');
+    await paste(page, { 'text/plain': 'ha '.repeat(70_000) });
+    await expect(page.getByText('Use Import').first()).toBeVisible();
 
-  await page.reload();
-  await expect(lines(page)).toHaveText([
-    ...['One bold', 'two', 'three', '', 'four', 'five', '', '<script>f**k** loud'],
-  ]);
-  await expect(body(page).locator('strong')).toHaveText(['bold', 'loud']);
-  await expect(body(page).locator('em')).toHaveText(['two']);
-  await expect(body(page).locator('u')).toHaveText(['four']);
-  await expect(body(page).locator('a, img, h1, li, script, [style]')).toHaveCount(0);
-});
+    await page.reload();
+    await expect(lines(page)).toHaveText([
+      ...['One bold', 'two', 'three', '', 'four', 'five', '', '<script>f**k** loud'],
+    ]);
+    await expect(body(page).locator('strong')).toHaveText(['bold', 'loud']);
+    await expect(body(page).locator('em')).toHaveText(['two']);
+    await expect(body(page).locator('u')).toHaveText(['four']);
+    await expect(body(page).locator('a, img, h1, li, script, [style]')).toHaveCount(0);
+  },
+);
 
 test('no way of leaving loses a line', async ({ context }) => {
   let page = await context.newPage();
@@ -215,20 +217,22 @@ test('switching bit or hiding the app saves at once', { tag: '@desktop' }, async
   await expect(body(page)).toHaveText('First class');
 });
 
-test('a browser killed in mid-typing keeps all but the last moment', { tag: '@phone' }, async ({
-  profile,
-}) => {
-  const page = await profile.open('/');
-  await startBit(page);
-  const address = new URL(page.url()).pathname;
-  const early = 'The first rule of my diet is that it starts on Monday. ';
-  // Ten keys stand for half a second, and there is never a pause to save in.
-  const late = 'It is Tues';
-  await page.keyboard.type(early + late, { delay: 50 });
-  await profile.kill();
+test(
+  'a browser killed in mid-typing keeps all but the last moment',
+  { tag: '@phone' },
+  async ({ profile }) => {
+    const page = await profile.open('/');
+    await startBit(page);
+    const address = new URL(page.url()).pathname;
+    const early = 'The first rule of my diet is that it starts on Monday. ';
+    // Ten keys stand for half a second, and there is never a pause to save in.
+    const late = 'It is Tues';
+    await page.keyboard.type(early + late, { delay: 50 });
+    await profile.kill();
 
-  const reopened = await profile.open(address);
-  await expect(body(reopened)).toContainText(early.trim());
-  expect(early + late).toContain(await body(reopened).textContent());
-  await expect(byId(reopened, 'version-option')).toHaveCount(1);
-});
+    const reopened = await profile.open(address);
+    await expect(body(reopened)).toContainText(early.trim());
+    expect(early + late).toContain(await body(reopened).textContent());
+    await expect(byId(reopened, 'version-option')).toHaveCount(1);
+  },
+);

@@ -46,3 +46,7 @@ jest.mock('react-native-screens', () => ({
 
 // The default of one second is too short for a busy two-core machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// Jest runs no web view. `bodyPage.ts` speaks for the page that it would hold.
+jest.mock('@expo/dom-webview', () => ({ WebView: () => null }));
+jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'www.bundle' }));

@@ -161,7 +161,9 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
       )}
       {sheet?.name === 'compare' && <CompareSheet session={session} bit={bit} onClose={close} />}
       {sheet?.name === 'callback' && <CallbackPicker session={session} onClose={close} />}
-      {sheet?.name === 'addToSet' && <AddToSetSheet open bitIds={[session.bitId]} onClose={close} />}
+      {sheet?.name === 'addToSet' && (
+        <AddToSetSheet open bitIds={[session.bitId]} onClose={close} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,11 @@
 import { meanText, trackRecords } from '../trackRecord';
 
-const told = (versionId, stars, alternates = []) => ({ bitId: 'bit', versionId, stars, alternates });
+const told = (versionId, stars, alternates = []) => ({
+  bitId: 'bit',
+  versionId,
+  stars,
+  alternates,
+});
 
 test('a bit counts one rating a show, and its alternates do not count again', () => {
   expect(

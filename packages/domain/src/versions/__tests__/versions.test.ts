@@ -14,7 +14,11 @@ test('versions are lettered past the names in use', () => {
 });
 
 test.each([
-  ['My fat old cat sat.', 'My tiny new cat sat!', ['My ', '-fat old', '+tiny new', ' cat sat', '-.', '+!']],
+  [
+    'My fat old cat sat.',
+    'My tiny new cat sat!',
+    ['My ', '-fat old', '+tiny new', ' cat sat', '-.', '+!'],
+  ],
   ['I don’t', 'I didn’t', ['I ', '-don’t', '+didn’t']],
   ['мой кот спит', 'мой кит спит', ['мой ', '-кот', '+кит', ' спит']],
   ['我爱猫', '我爱狗', ['我爱', '-猫', '+狗']],

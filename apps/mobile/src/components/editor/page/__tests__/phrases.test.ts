@@ -51,7 +51,9 @@ function openPage(writing) {
     copy: () => void (clipboard = state.selection.content()),
     paste(text) {
       const slice = text === undefined ? clipboard : linesSlice(schema, text, []);
-      dispatch(state.tr.replaceSelection(cleanPasted(slice, state, true)).setMeta('uiEvent', 'paste'));
+      dispatch(
+        state.tr.replaceSelection(cleanPasted(slice, state, true)).setMeta('uiEvent', 'paste'),
+      );
     },
     undo: () => undo(state, dispatch),
     redo: () => redo(state, dispatch),
@@ -87,10 +89,12 @@ test('a phrase is marked without the spaces around it, in UTF-16 units', () => {
 
 test('a selection inside a phrase opens it, and one across its edge is refused', () => {
   const page = pageWithPhrase();
-  const answers = ['lob', 'lobster today', 'I ate a 🦞 lobster today', ' ', 'today'].map((words) => {
-    page.select(words);
-    return page.mark();
-  });
+  const answers = ['lob', 'lobster today', 'I ate a 🦞 lobster today', ' ', 'today'].map(
+    (words) => {
+      page.select(words);
+      return page.mark();
+    },
+  );
   expect(answers).toEqual(['existing', 'overlap', 'overlap', 'nothing', 'new']);
 });
 
