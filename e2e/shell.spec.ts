@@ -87,3 +87,28 @@ test(
     await expectRows(page, 'bit-row', ['Gate B']);
   },
 );
+
+test(
+  'a list keeps its place under a pushed screen and behind another tab',
+  { tag: '@phone' },
+  async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 480 });
+    await page.goto('/');
+    await capture(page, 'The oldest bit', ...Array.from({ length: 9 }, (_, n) => `Filler ${n}`));
+    const oldest = byId(page, 'bit-row').filter({ hasText: 'The oldest bit' });
+    await expect(async () => {
+      await byId(page, 'bit-row').first().hover();
+      await page.mouse.wheel(0, 2_000);
+      await expect(oldest).toBeInViewport({ timeout: 1_000 });
+    }).toPass();
+
+    await oldest.click();
+    await expect(byId(page, 'bit-body')).toBeVisible();
+    await expect(page.getByTestId('capture-input')).toBeHidden();
+    await byId(page, 'back').click();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await expect(byId(page, 'pace-input')).toBeVisible();
+    await page.getByRole('tab', { name: 'Library' }).click();
+    await expect(oldest).toBeInViewport();
+  },
+);

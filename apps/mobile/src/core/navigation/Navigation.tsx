@@ -3,7 +3,6 @@ import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { AREAS } from '@/i18n';
@@ -17,9 +16,6 @@ import { TabStack } from './TabStack';
 
 /** After the first screen has drawn, and before anyone has chosen where to go next. */
 const PRELOAD_AFTER_MS = 600;
-
-// Off by default in a browser, where a tab that is not showing could then still take focus.
-enableScreens();
 
 const Root = createNativeStackNavigator<ParamListBase>();
 const Tabs = createBottomTabNavigator<ParamListBase>();

@@ -1,5 +1,6 @@
 import {
   createNavigatorFactory,
+  useIsFocused,
   useNavigationBuilder,
   type ParamListBase,
   type StackActionHelpers,
@@ -7,27 +8,29 @@ import {
   type StackRouterOptions,
 } from '@react-navigation/native';
 import {
-  NativeStackView,
   type createNativeStackNavigator,
   type NativeStackNavigationEventMap,
   type NativeStackNavigationOptions,
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useIsWide } from '@/hooks/useIsWide';
 import { AREAS } from '@/i18n';
 import { useStyles, type Theme } from '@/theme';
 import { routeNamed } from '../routes';
+import { OUT_OF_SIGHT } from './outOfSight';
 import { listWidthFor, panesFor } from './panes';
 import { TabStackRouter } from './routers';
+import { StackView } from './StackView';
 
 /** A native stack on a phone. When wide, its first screen stands beside the rest. */
 function TabStackNavigator(props: NativeStackNavigatorProps) {
   const { t } = useTranslation(AREAS);
   const styles = useStyles(makeStyles);
   const wide = useIsWide();
+  const showing = useIsFocused();
   const { width } = useWindowDimensions();
   const { state, render, ...view } = useNavigationBuilder<
     StackNavigationState<ParamListBase>,
@@ -42,19 +45,20 @@ function TabStackNavigator(props: NativeStackNavigatorProps) {
   const top = opened.at(-1);
   const panes = wide ? panesFor(root, top && routeNamed(top.name), width) : 'detail';
   const stack = wide ? { ...state, routes: opened, index: state.index - 1 } : state;
-  const listStyles = {
-    list: styles.fill,
-    both: [styles.list, { width: listWidthFor(width) }],
-    detail: styles.hidden,
-  };
+  const column = [styles.list, { width: listWidthFor(width) }];
+  const listStyles = { list: styles.fill, both: column, detail: [column, styles.aside] };
   const { nothingOpen } = root;
 
   return render(
-    <View style={styles.panes}>
-      {wide && <View style={listStyles[panes]}>{view.descriptors[first!.key]!.render()}</View>}
+    <View style={[styles.panes, !showing && styles.otherTab]}>
+      {wide && (
+        <View aria-hidden={panes === 'detail'} style={listStyles[panes]}>
+          {view.descriptors[first!.key]!.render()}
+        </View>
+      )}
       <View style={panes === 'list' ? styles.hidden : styles.fill}>
         {stack.routes.length > 0 ? (
-          <NativeStackView {...view} state={stack} />
+          <StackView {...view} state={stack} />
         ) : (
           nothingOpen && (
             <EmptyState
@@ -78,5 +82,8 @@ const makeStyles = ({ colors }: Theme) =>
     panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
     fill: { flex: 1 },
     list: { borderEndWidth: 1, borderColor: colors.outline },
+    aside: { position: 'absolute', top: 0, bottom: 0, ...OUT_OF_SIGHT },
+    // Phones hide other tabs themselves, and must keep this one drawn under a full-screen route.
+    otherTab: Platform.select({ web: OUT_OF_SIGHT, default: {} }),
     hidden: { display: 'none' },
   });
