@@ -26,7 +26,7 @@ it('shows a bit with no title by its first line, after a relaunch too', async ()
 
   await app.relaunch();
   await screen.findByText('My gym sent a card');
-  await screen.findByLabelText('Gym 1');
+  expect(await screen.findByTestId('library-label')).toHaveTextContent(/Gym.*1/);
   expect(screen.getByTestId('capture-input')).toHaveDisplayValue('Half an id');
 });
 

@@ -14,6 +14,8 @@ export function createStore(services: Services) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(notebookApi.middleware),
+    // By default a query's result waits for the next frame, and is then drawn in the one after.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
   services.notebook.onChange((kinds) => store.dispatch(notebookApi.util.invalidateTags(kinds)));
   return store;

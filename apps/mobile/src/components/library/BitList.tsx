@@ -1,13 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, type ReactElement, type RefObject } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { Platform, View } from 'react-native';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { BitRow } from '@/services/db/bitList';
+import { WhileShown } from './WhileShown';
 
 export type BitListRef = FlashListRef<BitRow | null>;
-
-/** A new bit at the top must come into view, not be held above it. */
-const KEEP_OFFSET = { disabled: true };
 
 interface BitListProps {
   listRef: RefObject<BitListRef | null>;
@@ -18,33 +16,55 @@ interface BitListProps {
   id: string;
 }
 
-export const BitList = memo(function BitList({
-  listRef,
-  slots,
-  renderRow,
-  onShowFrom,
-  id,
-}: BitListProps) {
+/** Half of FlashList's own figure for browsers: each key in the search box redraws all of it. */
+const DRAW_AHEAD_PT = 250;
+
+/** By position, so that the list stays put when an edited bit moves to its top. */
+const slotKey = (_row: BitRow | null, index: number) => String(index);
+
+export const BitList = memo(function BitList(props: BitListProps) {
+  const topRowRef = useRef(0);
+  return (
+    <WhileShown>
+      <ShownList {...props} topRowRef={topRowRef} />
+    </WhileShown>
+  );
+});
+
+interface ShownListProps extends BitListProps {
+  /** Outlives the list, which starts again at this row. */
+  topRowRef: RefObject<number>;
+}
+
+function ShownList({ listRef, slots, renderRow, onShowFrom, id, topRowRef }: ShownListProps) {
+  const [startRow] = useState(() => Math.min(topRowRef.current, slots.length - 1));
   const renderItem = useCallback<ListRenderItem<BitRow | null>>(
     ({ item, index }) => (
       <View id={`${id}-${index}`}>{item ? renderRow(item) : <Skeleton rows={1} />}</View>
     ),
     [id, renderRow],
   );
-  const follow = () => onShowFrom(listRef.current?.getFirstVisibleIndex() ?? 0);
+
+  function follow() {
+    topRowRef.current = Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0);
+    onShowFrom(topRowRef.current);
+  }
+
   return (
     <FlashList
       ref={listRef}
       testID={id}
       data={slots}
+      keyExtractor={slotKey}
       renderItem={renderItem}
+      drawDistance={DRAW_AHEAD_PT}
+      initialScrollIndex={startRow > 0 ? startRow : undefined}
       onScroll={follow}
       onEndReached={follow}
       onEndReachedThreshold={0}
-      maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
       // In a browser this would take the focus from the search box whenever the list moves.
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
     />
   );
-});
+}

@@ -8,14 +8,6 @@ interface CountedChipProps extends Omit<ComponentProps<typeof Chip>, 'label'> {
 
 /** A label with the number of its bits. */
 export function CountedChip({ label: { name, color, count }, ...rest }: CountedChipProps) {
-  // Without the space, the text that voice control matches would be "travel2".
-  return (
-    <Chip
-      label={`${name} `}
-      aria-label={`${name} ${count}`}
-      color={color}
-      count={count}
-      {...rest}
-    />
-  );
+  // Named by its content, so that the spoken name is always the visible text.
+  return <Chip label={name} aria-label={undefined} color={color} count={count} {...rest} />;
 }

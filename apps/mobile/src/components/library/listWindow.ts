@@ -6,7 +6,7 @@ export interface ListWindow {
 }
 
 /** A screen and a half: all that a keystroke in the search box has to wait for. */
-export const FIRST_WINDOW: ListWindow = { offset: 0, limit: 20 };
+export const FIRST_WINDOW: ListWindow = { offset: 0, limit: 16 };
 /** The window moves by this many rows, and reaches at least as far beyond the screen each way. */
 const STEP_ROWS = 40;
 const WINDOW_STEPS = 4;

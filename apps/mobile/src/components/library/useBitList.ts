@@ -9,7 +9,14 @@ export function useBitList(filter: BitFilter) {
   const [place, setPlace] = useState({ filterKey, ...FIRST_WINDOW });
   if (place.filterKey !== filterKey) setPlace({ filterKey, ...FIRST_WINDOW });
   const { offset, limit } = place;
-  const { data: page, error, refetch } = useBitPageQuery({ filter, offset, limit });
+  const {
+    data: page,
+    error,
+    refetch,
+  } = useBitPageQuery(
+    { filter, offset, limit },
+    { selectFromResult: ({ data, error }) => ({ data, error }) },
+  );
 
   const pageKey = JSON.stringify(page?.filter);
   const end = page ? page.offset + page.rows.length : 0;

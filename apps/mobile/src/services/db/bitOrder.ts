@@ -31,46 +31,42 @@ const NOTHING: Totals = { count: 0, totalSeconds: 0 };
 export const SCORED_MAX_BITS = 2_000;
 
 /** As one JSON value, which crosses from the database far faster than a row for each. */
-async function readNumbers(db: Reader, select: string, params: SqlValue[]): Promise<number[]> {
-  const [row] = await db.sql<{ list: string }>(
-    `SELECT json_group_array(n) AS list FROM (${select})`,
-    params,
-  );
-  return JSON.parse(row?.list ?? '[]') as number[];
-}
+const listOf = (select: string) => `(SELECT json_group_array(n) FROM (${select}))`;
+const numbersIn = (list = '[]') => JSON.parse(list) as number[];
 
 /** Hits in titles and cues lead. Within each part the best score does, or else the newest bit. */
 async function readRanked(db: Reader, { filter, offset, limit }: Stretch): Promise<Order> {
   const { from, params } = matchingBits(filter);
-  const [found] = await db.sql<Totals & { list: string }>(
-    `SELECT ${TOTALS}, json_group_array(b.n) AS list ${from}`,
-    params,
+  const match = matchExpression(parseQuery(filter.query));
+  const scored = `count <= ${SCORED_MAX_BITS}`;
+  const titles = 'SELECT rowid AS n FROM bit_title_search(?)';
+  // Both lists run from worst to best, since an unscored search gives the oldest bit first.
+  const [found] = await db.sql<Totals & { anywhere: string; inTitle: string }>(
+    `SELECT count, totalSeconds,
+       iif(${scored}, ${listOf(`SELECT b.n ${from} ORDER BY bm25(bit_search) DESC, b.n`)}, list)
+         AS anywhere,
+       iif(${scored}, ${listOf(`${titles} ORDER BY bm25(bit_title_search) DESC, rowid`)},
+         ${listOf(titles)}) AS inTitle
+     FROM (SELECT ${TOTALS}, json_group_array(b.n) AS list ${from})`,
+    [...params, match, match, ...params],
   );
-  const { list, ...totals } = found ?? { ...NOTHING, list: '[]' };
-  const scored = totals.count <= SCORED_MAX_BITS;
-  const matches = scored
-    ? await readNumbers(db, `SELECT b.n ${from} ORDER BY bm25(bit_search), b.n DESC`, params)
-    : (JSON.parse(list) as number[]).reverse();
-  const inTitles = await readNumbers(
-    db,
-    `SELECT rowid AS n FROM bit_title_search(?)
-     ORDER BY ${scored ? 'bm25(bit_title_search),' : ''} rowid DESC`,
-    [matchExpression(parseQuery(filter.query))],
-  );
-  const rest = new Set(matches);
-  const leading = inTitles.filter((n) => rest.delete(n));
-  return { ...totals, numbers: [...leading, ...rest].slice(offset, offset + limit) };
+  const { count, totalSeconds } = found ?? NOTHING;
+  const rest = new Set(numbersIn(found?.anywhere).reverse());
+  const leading = numbersIn(found?.inTitle)
+    .reverse()
+    .filter((n) => rest.delete(n));
+  return { count, totalSeconds, numbers: [...leading, ...rest].slice(offset, offset + limit) };
 }
 
 export async function readOrder(db: Reader, stretch: Stretch): Promise<Order> {
   const { filter, offset, limit } = stretch;
   if (isSearch(filter.query) && filter.sort === 'edited') return readRanked(db, stretch);
   const { from, params } = matchingBits(filter);
-  const [totals = NOTHING] = await db.sql<Totals>(`SELECT ${TOTALS} ${from}`, params);
-  const numbers = await readNumbers(
-    db,
-    `SELECT b.n ${from} ORDER BY ${ORDERS[filter.sort]} LIMIT ? OFFSET ?`,
-    [...params, limit, offset],
+  const page = listOf(`SELECT b.n ${from} ORDER BY ${ORDERS[filter.sort]} LIMIT ? OFFSET ?`);
+  const [found] = await db.sql<Totals & { list: string }>(
+    `SELECT ${page} AS list, ${TOTALS} ${from}`,
+    [...params, limit, offset, ...params],
   );
-  return { ...totals, numbers };
+  const { count, totalSeconds } = found ?? NOTHING;
+  return { count, totalSeconds, numbers: numbersIn(found?.list) };
 }
