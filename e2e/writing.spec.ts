@@ -236,3 +236,26 @@ test(
     await expect(byId(reopened, 'version-option')).toHaveCount(1);
   },
 );
+
+test(
+  'a refused save is shown and retried, and search finds the line',
+  { tag: '@desktop' },
+  async ({ page, baseURL }) => {
+    await page.goto('/');
+    await startBit(page);
+    const devtools = await page.context().newCDPSession(page);
+    const { origin } = new URL(baseURL!);
+    await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+    await paste(page, { 'text/plain': `${'And another thing. '.repeat(5_000)}\nZebra crossing` });
+    await expect(byId(page, 'save-failure')).toContainText('Not saved yet');
+    await expect(lines(page).last()).toHaveText('Zebra crossing');
+    await devtools.send('Storage.overrideQuotaForOrigin', { origin });
+    await expect(byId(page, 'save-failure')).toHaveCount(0);
+
+    await page.goto('/');
+    await byId(page, 'library-search').fill('zebra');
+    await byId(page, 'bit-row').filter({ hasText: 'Zebra' }).click();
+    await expect(body(page).locator('.hit')).toHaveText('Zebra');
+    await expect(body(page).locator('.hit')).toBeInViewport();
+  },
+);

@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.sm,
   },
-  box: { width: 96 },
+  box: { width: 84 },
   input: { minHeight: TARGET_PT, textAlign: 'center', paddingHorizontal: SPACE.xs },
 });

@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { SPACE } from '@/theme';
 
 export function SaveFailureNotice({ bitId }: { bitId: string }) {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
   const { autosave } = useServices();
   const failure = useSyncExternalStore(autosave.onFailureChange, () => autosave.failure(bitId));
   if (!failure) return null;
@@ -16,7 +16,6 @@ export function SaveFailureNotice({ bitId }: { bitId: string }) {
       tone="bad"
       testID="save-failure"
       message={t('notSaved', { cause: failureCause(failure) })}
-      action={{ label: t('common:retry'), onPress: () => void autosave.flush() }}
       style={styles.notice}
     />
   );

@@ -8,6 +8,8 @@ import { GROWS_WITH_TEXT } from './growsWithText';
 
 /** The count appears only when the limit is near enough to matter. */
 const COUNT_FROM_CHARS = TITLE_MAX_CHARS - 20;
+/** A longer title is set smaller, to leave the screen to the text. */
+const LARGE_UP_TO_CHARS = 40;
 
 interface TitleFieldProps {
   title: string;
@@ -38,7 +40,7 @@ export function TitleField({ title, onChange, onDone }: TitleFieldProps) {
         onSubmitEditing={onDone}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, GROWS_WITH_TEXT]}
+        style={[styles.input, title.length > LARGE_UP_TO_CHARS && styles.long, GROWS_WITH_TEXT]}
       />
       {focused && title.length >= COUNT_FROM_CHARS && (
         <AppText variant="help" tone="quiet" role="status">
@@ -62,4 +64,5 @@ const makeStyles = ({ colors, type }: Theme) =>
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
+    long: { fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
   });

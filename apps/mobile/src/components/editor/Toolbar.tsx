@@ -1,6 +1,6 @@
 import { TEXT_STYLES } from '@notebook/domain/records/version';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,12 +16,20 @@ interface ToolbarProps {
 
 /** In a browser, a press would take the focus, and with it the selection and the keyboard. */
 const KEEPS_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
+/** On the smallest phones the buttons need the whole width. */
+const MARGINS_FROM_PT = 360;
 
 export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles(makeStyles);
+  const isNarrow = useWindowDimensions().width < MARGINS_FROM_PT;
   return (
-    <View role="toolbar" aria-label={t('toolbar.label')} style={styles.bar} {...KEEPS_FOCUS}>
+    <View
+      role="toolbar"
+      aria-label={t('toolbar.label')}
+      style={[styles.bar, !isNarrow && styles.margins]}
+      {...KEEPS_FOCUS}
+    >
       {TEXT_STYLES.map((style) => (
         <Press
           key={style}
@@ -74,11 +82,11 @@ const makeStyles = ({ colors, accent }: Theme) =>
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
-      paddingHorizontal: SPACE.sm,
       paddingVertical: SPACE.xs,
       borderTopWidth: 1,
       borderTopColor: colors.outline,
     },
+    margins: { paddingHorizontal: SPACE.sm, columnGap: 2 },
     target: { width: TARGET_PT, minHeight: TARGET_PT, padding: SPACE.xs },
     key: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.cell },
     keyOn: { backgroundColor: accent.fill },
@@ -86,6 +94,6 @@ const makeStyles = ({ colors, accent }: Theme) =>
     bold: { fontWeight: '700' },
     italic: { fontStyle: 'italic' },
     underline: { textDecorationLine: 'underline' },
-    alternates: { flexShrink: 1, marginStart: SPACE.sm },
+    alternates: { flexShrink: 1 },
     atEnd: { marginStart: 'auto' },
   });

@@ -73,7 +73,7 @@ export function VersionBar({ session, bit, onMenu }: VersionBarProps) {
         <Icon name="add" tone="accent" />
         {bit.versions.length === 1 && (
           <AppText variant="control" tone="accent" numberOfLines={1} style={styles.strip}>
-            {t('versions.new')}
+            {t('versions.newShort')}
           </AppText>
         )}
       </Press>

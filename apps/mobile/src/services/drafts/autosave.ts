@@ -39,15 +39,17 @@ export interface Autosave {
 }
 
 interface Unsaved {
-  /** Not yet handed to the database. */
+  /** Handed to the database and not committed: it is being written, or that failed. */
+  handedOver?: BitEdit;
+  /** What has changed since. */
   waiting?: BitEdit;
-  /** Handed over and not yet committed, oldest first. */
-  saving: BitEdit[];
+  /** A save is waiting for its turn, and will take whatever has changed by then. */
+  isQueued?: boolean;
   failure?: Error;
 }
 
-const allOf = ({ saving, waiting }: Unsaved) =>
-  [...saving, ...(waiting ? [waiting] : [])].reduce<BitEdit | undefined>(mergeEdits, undefined);
+const allOf = ({ handedOver, waiting }: Unsaved = {}) =>
+  waiting ? mergeEdits(handedOver, waiting) : handedOver;
 
 /** Replays the drafts that the last run left, before anything reads the notebook. */
 export async function startAutosave(notebook: Notebook, drafts: DraftStore): Promise<Autosave> {
@@ -64,29 +66,27 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
     bits.delete(bitId);
   }
 
-  async function save(bitId: string, unsaved: Unsaved, handedOver: BitEdit) {
-    unsaved.waiting = undefined;
-    unsaved.saving.push(handedOver);
-    // Its turn comes after any earlier save has ended, and takes along what that failed to store.
-    let taken: BitEdit[] = [];
+  async function save(bitId: string, unsaved: Unsaved) {
+    // One at most is queued, so that slow storage never builds a backlog behind a fast typist.
+    unsaved.isQueued = true;
+    let taken: BitEdit | undefined;
+    let hasBegun = false;
     let failure: Error | undefined;
     try {
       await notebook.write((tx) => {
-        taken = unsaved.saving.slice(0, unsaved.saving.indexOf(handedOver) + 1);
-        const edit = allOf({ saving: taken });
-        return edit && saveBitEdit(tx, edit);
+        hasBegun = true;
+        taken = allOf(unsaved);
+        Object.assign(unsaved, { handedOver: taken, waiting: undefined, isQueued: false });
+        return taken && saveBitEdit(tx, taken);
       });
-      unsaved.saving = unsaved.saving.filter((edit) => !taken.includes(edit));
+      if (unsaved.handedOver === taken) unsaved.handedOver = undefined;
     } catch (error) {
+      if (!hasBegun) unsaved.isQueued = false;
       failure = error instanceof Error ? error : new Error(String(error));
     }
     if (bits.get(bitId) !== unsaved) return;
-    if (!failure) writeDraft(bitId, unsaved);
-    else if (unsaved.saving.at(-1) === handedOver) {
-      unsaved.waiting = allOf(unsaved);
-      unsaved.saving = [];
-      timer ??= setTimeout(flush, RETRY_DELAY_MS);
-    }
+    if (failure) timer ??= setTimeout(flush, RETRY_DELAY_MS);
+    else writeDraft(bitId, unsaved);
     if (unsaved.failure?.message === failure?.message) return;
     unsaved.failure = failure;
     for (const listener of listeners) listener();
@@ -97,7 +97,8 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
     timer = undefined;
     // The notebook takes writes in order, so the last one asked is the last to end.
     for (const [bitId, unsaved] of bits) {
-      if (unsaved.waiting) lastSave = save(bitId, unsaved, unsaved.waiting);
+      const isDue = unsaved.waiting ?? unsaved.failure;
+      if (isDue && !unsaved.isQueued) lastSave = save(bitId, unsaved);
     }
     await lastSave;
   }
@@ -106,13 +107,13 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
     const waiting = parseBitEdit(drafts.get(key));
     if (!waiting) continue;
     latestNumber = Math.max(latestNumber, waiting.number);
-    bits.set(waiting.bitId, { waiting, saving: [] });
+    bits.set(waiting.bitId, { waiting });
   }
   await flush();
 
   return {
     change(bitId, fields, changes) {
-      const unsaved = bits.get(bitId) ?? { saving: [] };
+      const unsaved = bits.get(bitId) ?? {};
       bits.set(bitId, unsaved);
       const versions = changes.map(({ id, fields = {}, text }) => {
         // A text that is still waiting never reaches the database, so it needs no fingerprint.
@@ -125,7 +126,7 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
       writeDraft(bitId, unsaved);
       timer ??= setTimeout(flush, SAVE_DELAY_MS);
     },
-    unsaved: (bitId) => allOf(bits.get(bitId) ?? { saving: [] }),
+    unsaved: (bitId) => allOf(bits.get(bitId)),
     failure: (bitId) => bits.get(bitId)?.failure,
     onFailureChange(listener) {
       listeners.add(listener);

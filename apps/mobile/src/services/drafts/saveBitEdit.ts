@@ -19,34 +19,12 @@ function wouldLoseText(stored: Version, { writing, replaces }: VersionEdit): boo
   return !replaces.includes(fingerprint) && fingerprint !== fingerprintOf(writing);
 }
 
-async function keepAsVersion(tx: Transaction, other: Version): Promise<void> {
+async function keptCopyOf(tx: Transaction, other: Version): Promise<Version> {
   const taken = (await tx.referring('version', [other.bitId])).map(({ name }) => name);
-  tx.put('version', {
-    ...other,
-    ...copyOfWriting(other, tx.newId),
-    id: tx.newId(),
-    name: copyName(other.name, taken),
-    createdAt: tx.now,
-    deleted: false,
-  });
-}
-
-async function saveVersion(tx: Transaction, bitId: string, edit: VersionEdit): Promise<void> {
-  const stored = await tx.get('version', edit.id);
-  if (stored && wouldLoseText(stored, edit)) await keepAsVersion(tx, stored);
-  tx.put('version', {
-    id: edit.id,
-    bitId,
-    name: FIRST_VERSION_NAME,
-    targetSec: null,
-    createdAt: tx.now,
-    ...BLANK_WRITING,
-    ...stored,
-    ...edit.fields,
-    ...edit.writing,
-    // Writing in a version that was deleted elsewhere brings it back.
-    ...(edit.writing && { deleted: false }),
-  });
+  const { bitId, targetSec } = other;
+  const name = copyName(other.name, taken);
+  const writing = copyOfWriting(other, tx.newId);
+  return { id: tx.newId(), bitId, name, targetSec, createdAt: tx.now, ...writing };
 }
 
 /** Patches only what changed. Text that the editor never saw is kept as an inactive version. */
@@ -54,15 +32,35 @@ export async function saveBitEdit(tx: Transaction, edit: BitEdit): Promise<void>
   const { bitId, number, fields, versions } = edit;
   // A browser writes drafts to disk lazily, so after a crash one can be older than the database.
   if (number <= Number((await tx.meta(savedEditKey(bitId))) ?? 0)) return;
-  if (!(await tx.get('bit', bitId))) {
-    createBit(tx, { id: bitId }, { id: versions[0]?.id ?? tx.newId() });
+
+  // All reads come first: a read after a `put` would have the bit indexed twice.
+  const latest = Math.max(number, Number((await tx.meta(LATEST_EDIT_KEY)) ?? 0));
+  const ids = versions.map(({ id }) => id);
+  const storedVersions = await tx.getMany('version', ids);
+  const bit =
+    (await tx.get('bit', bitId)) ?? createBit(tx, { id: bitId }, { id: ids[0] ?? tx.newId() }).bit;
+
+  for (const version of versions) {
+    const stored = storedVersions.get(version.id);
+    if (stored && wouldLoseText(stored, version)) tx.put('version', await keptCopyOf(tx, stored));
+    tx.put('version', {
+      id: version.id,
+      bitId,
+      name: FIRST_VERSION_NAME,
+      targetSec: null,
+      createdAt: tx.now,
+      ...BLANK_WRITING,
+      ...stored,
+      ...version.fields,
+      ...version.writing,
+      // Writing in a version that was deleted elsewhere brings it back.
+      ...(version.writing && { deleted: false }),
+    });
   }
-  for (const version of versions) await saveVersion(tx, bitId, version);
   const onlyFiled =
     versions.length === 0 &&
     Object.keys(fields).every((field) => field === 'labelIds' || field === 'status');
-  await tx.patch('bit', [bitId], onlyFiled ? fields : { ...fields, updatedAt: tx.now });
-  const latest = Math.max(number, Number((await tx.meta(LATEST_EDIT_KEY)) ?? 0));
+  tx.put('bit', { ...bit, ...fields, updatedAt: onlyFiled ? bit.updatedAt : tx.now });
   tx.setMeta(savedEditKey(bitId), String(number));
   tx.setMeta(LATEST_EDIT_KEY, String(latest));
 }

@@ -13,7 +13,7 @@ export const PAGE_CSS = `
 .bit-page .direction { color: var(--quiet); font-style: italic; font-size: 0.88em; }
 .bit-page mark { color: inherit; background: var(--highlight); border-radius: 3px;
   border-bottom: 2px dotted var(--accent); }
-.bit-page [data-gap]::before { content: '\\2038'; padding: 0 0.4em; color: var(--accent); }
+.bit-page [data-gap]::before { content: '\\2026'; padding: 0 0.25em; color: var(--accent); }
 .bit-page .hit { color: var(--onHit); background: var(--hit); border-radius: 3px;
   outline: 1px solid var(--accent); }
 .bit-page img.ProseMirror-separator { display: inline; width: 0; height: 0; border: 0; margin: 0; }

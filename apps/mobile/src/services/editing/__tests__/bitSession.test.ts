@@ -68,6 +68,21 @@ test('steady typing is saved as it goes, with no copies made', async () => {
   }
 });
 
+test('slow storage builds no backlog of saves', async () => {
+  const { device, type } = await editStored();
+  let finish;
+  void device.notebook.read(() => new Promise((resolve) => (finish = resolve)));
+  const commits = jest.fn();
+  device.notebook.onChange(commits);
+  for (let keys = 1; keys <= 10; keys++) {
+    type('x'.repeat(keys));
+    await jest.advanceTimersByTimeAsync(300);
+  }
+  finish();
+  expect(await storedTexts(device)).toEqual(['A: xxxxxxxxxx']);
+  expect(commits).toHaveBeenCalledTimes(1);
+});
+
 test('what a closing page left in its draft is stored at the next start', async () => {
   const { device, session, type } = await edit(await testDevice(), { isNew: true });
   type('first try');
