@@ -92,6 +92,7 @@ export function EntrySheet({ entryId, timeline, actions, onEditSlot, onClose }: 
         <Button
           variant="neutral"
           label={t(benched ? 'entry.fromBench' : 'entry.toBench')}
+          testID="entry-bench-or-back"
           onPress={closeAnd(benched ? actions.putBack : actions.bench)}
           style={styles.grows}
         />
