@@ -1,4 +1,5 @@
 import type { TextStyle, Writing } from '../records/version';
+import { openingLine } from '../text/openingLine';
 import { STAGE_DIRECTION } from '../text/words';
 import { clockText } from '../time/clockText';
 import type { Length } from '../time/length';
@@ -113,7 +114,8 @@ function writingHtml({ body, formats }: NonNullable<PaperEntry['writing']>): str
 /** Every word of the set, each entry in its own version. */
 export function scriptPage(paper: Paper): string {
   const style = `
-section { margin-top: 20pt }
+section { margin-top: 14pt }
+section + section { padding-top: 10pt; border-top: 0.5pt solid #999 }
 .heading { break-inside: avoid; break-after: avoid; margin-bottom: 4pt }
 h2 { font-size: 16pt; line-height: 1.3 }
 .time { font-size: 10pt; color: #444; white-space: normal }
@@ -121,9 +123,12 @@ h2 { font-size: 16pt; line-height: 1.3 }
 small { font-size: inherit; font-style: italic; color: #555 }`;
   const sections = paper.entries.map((entry) => {
     const figures = [clockText(entry.startSec), lengthText(entry), entry.note].filter(Boolean);
+    // An untitled bit goes by its opening line, which is about to be printed anyway.
+    const untitled = entry.writing !== null && openingLine(entry.writing.body) === entry.title;
+    const heading = untitled ? '' : `<h2 dir="auto">${escaped(entry.title)}</h2>`;
     return (
       `<section><div class="heading"><p class="time">${escaped(figures.join(' · '))}</p>` +
-      `<h2 dir="auto">${escaped(entry.title)}</h2></div>` +
+      `${heading}</div>` +
       `${entry.writing ? `<p class="words">${writingHtml(entry.writing)}</p>` : ''}</section>`
     );
   });

@@ -18,7 +18,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
 import type { SetRow } from '@/services/sets/readSetRows';
 import { editSet } from '@/services/sets/writeSet';
-import { useSetRowsQuery } from '@/stores/setsApi';
+import { setsApi, useSetRowsQuery } from '@/stores/setsApi';
 import { SPACE } from '@/theme';
 
 export function SetsScreen() {
@@ -36,7 +36,13 @@ export function SetsScreen() {
   const [menu, setMenu] = useState<{ set: SetRow; open: boolean }>();
   const [creating, setCreating] = useState(false);
   const matching = useMemo(() => rows && setsMatching(rows, query), [rows, query]);
-  const open = (setId: string) => navigation.navigate('Set', { setId });
+  const readAhead = setsApi.usePrefetch('setSource');
+
+  function open(setId: string) {
+    // The database works on it while the screen is being built.
+    readAhead(setId);
+    navigation.navigate('Set', { setId });
+  }
 
   async function create() {
     if (creating) return;

@@ -1,7 +1,7 @@
 import { bitEntry } from '@notebook/domain/sets/arrange';
 import type { Place } from '@notebook/domain/sets/edits';
 import { isBit, type Timeline } from '@notebook/domain/sets/timeline';
-import { createContext, memo, useCallback, useContext } from 'react';
+import { createContext, memo, useCallback, useContext, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/common/Sheet';
@@ -40,7 +40,7 @@ interface BitPickerProps extends BrowserProps {
 
 export function BitPicker({ timeline, ...browser }: BitPickerProps) {
   return (
-    <TimelineContext value={timeline}>
+    <TimelineContext value={useDeferredValue(timeline)}>
       <Browser {...browser} />
     </TimelineContext>
   );

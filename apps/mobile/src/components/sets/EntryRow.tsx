@@ -97,7 +97,7 @@ function Row({ entry, host, startSec, timeRunsOut, shift, lit }: EntryRowProps) 
             </View>
           </Press>
           <IconButton
-            icon={benched ? 'arrow-up-circle-outline' : 'arrow-down-circle-outline'}
+            icon={benched ? 'arrow-up-circle-outline' : 'cut-outline'}
             label={t(benched ? 'entry.fromBenchNamed' : 'entry.toBenchNamed', { title })}
             testID={benched ? 'entry-put-back' : 'entry-bench'}
             onPress={() => {

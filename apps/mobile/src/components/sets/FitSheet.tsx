@@ -38,7 +38,8 @@ interface FitSheetProps {
 /** The target is chosen here too, under the thumb: a new slot takes three taps and no keyboard. */
 export function FitSheet({ setId, filter, onApply, onClose, ...set }: FitSheetProps) {
   const { t } = useTranslation('sets');
-  const [targetSec, setTargetSec] = useState(set.targetSec);
+  const [chosenSec, setTargetSec] = useState<number>();
+  const targetSec = chosenSec ?? set.targetSec;
   const { data: proposal, error, isFetching } = useFitProposalQuery({ setId, targetSec, filter });
   const onlyTarget = !!proposal?.refusal && targetSec !== set.targetSec;
 
@@ -141,7 +142,7 @@ function Changes({ before, after }: Pick<FitProposal, 'before' | 'after'>) {
       {changed.map((entry) => (
         <View key={entry.id} testID="fit-change" style={styles.line}>
           <Icon
-            name={trims ? 'arrow-down-circle' : 'add-circle'}
+            name={trims ? 'cut-outline' : 'add-circle'}
             tone={trims ? 'caution' : 'good'}
           />
           <View style={styles.grows}>

@@ -1,6 +1,6 @@
 import { hasOtherActive } from '@notebook/domain/sets/timeline';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PushedHeader } from '@/components/common/PushedHeader';
@@ -53,6 +53,9 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
   const [filter, setFilter] = useState(ALL_BITS);
   const [litId, setLitId] = useState<string | null>(null);
   const [versionsNoted, setVersionsNoted] = useState(false);
+
+  // The set is what was asked for, so it is drawn before the library beside it.
+  const pickerDue = useDeferredValue(true, false);
 
   const reveal = useCallback(
     (entryId: string) => {
@@ -161,7 +164,7 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
         </View>
         {wide && (
           <View style={styles.picker}>
-            <BitPicker {...picker} controller={controller} />
+            {pickerDue && <BitPicker {...picker} controller={controller} />}
           </View>
         )}
         {drag && <DragGhost label={drag.cargo.label} controller={controller} />}
