@@ -33,9 +33,9 @@ async function openFullSet() {
     await addBitsToSet(tx, id, bits.map(({ bit }) => bit.id));
     return id;
   });
-  await renderApp({ device, url: `/sets/${setId}` });
+  const app = await renderApp({ device, url: `/sets/${setId}` });
   await expectText('set-total', '4:30');
-  return { notebook: device.notebook, bits };
+  return { app, notebook: device.notebook, bits, setId };
 }
 
 test('bits of 60, 90 and 120 s against 240 s read 4:30 and long, also after a relaunch', async () => {
@@ -128,4 +128,16 @@ test('a set is duplicated, renamed, found, deleted after asking, and brought bac
   await screen.findByText('No set has that name');
   await press('toast-action');
   await expectText('set-row', /Café gig/);
+});
+
+test('a bit is added to a set from its editor, with a notice of the repeat and an Undo', async () => {
+  const { app, notebook, bits, setId } = await openFullSet();
+  const entryCount = async () => (await notebook.read((db) => db.get('set', setId))).entries.length;
+  await app.relaunch(`/bits/${bits[0].bit.id}`);
+  await press('bit-to-set');
+  await press('add-to-set-row');
+  await screen.findByText('Added to Tuesday, which now repeats a bit.');
+  expect(await entryCount()).toBe(4);
+  await press('toast-action');
+  expect(await entryCount()).toBe(3);
 });
