@@ -18,7 +18,8 @@ const entry = (page: Page, title: string) => byId(page, 'set-entry').filter({ ha
 const pickerRow = (page: Page, title: string) =>
   byId(page, 'picker-row').filter({ hasText: title });
 const expectOrder = (page: Page, ...titles: string[]) => expectRows(page, 'set-entry', titles);
-const expectTotal = (page: Page, clock: string) => expect(byId(page, 'set-total')).toHaveText(clock);
+const expectTotal = (page: Page, clock: string) =>
+  expect(byId(page, 'set-total')).toHaveText(clock);
 
 async function newSet(page: Page) {
   await page.goto('/');
@@ -98,27 +99,31 @@ for (const [pointer, drag] of Object.entries({ mouse: mouseDrag, finger: touchDr
   });
 }
 
-test('a finger scrolls a long set; a held row scrolls it too', { tag: '@phone' }, async ({ page }) => {
-  await newSet(page);
-  const rest = Array<string>(12).fill('Dentist');
-  await pick(page, true, ['Airports', ...rest]);
-  await byId(page, 'toast').getByLabel('Dismiss').click();
-  const list = byId(page, 'set-entries');
-  const scrollTop = () => list.evaluate((element) => element.scrollTop);
+test(
+  'a finger scrolls a long set; a held row scrolls it too',
+  { tag: '@phone' },
+  async ({ page }) => {
+    await newSet(page);
+    const rest = Array<string>(12).fill('Dentist');
+    await pick(page, true, ['Airports', ...rest]);
+    await byId(page, 'toast').getByLabel('Dismiss').click();
+    const list = byId(page, 'set-entries');
+    const scrollTop = () => list.evaluate((element) => element.scrollTop);
 
-  await list.evaluate((element) => element.scrollTo(0, 0));
-  await touchDrag(byId(page, 'set-entry').nth(4), { dy: -220 }, { holdMs: 0 });
-  await expect.poll(scrollTop).toBeGreaterThan(100);
-  await expectOrder(page, 'Airports', ...rest);
+    await list.evaluate((element) => element.scrollTo(0, 0));
+    await touchDrag(byId(page, 'set-entry').nth(4), { dy: -220 }, { holdMs: 0 });
+    await expect.poll(scrollTop).toBeGreaterThan(100);
+    await expectOrder(page, 'Airports', ...rest);
 
-  const { x, y, height } = (await list.boundingBox())!;
-  await touchDrag(
-    entry(page, 'Airports'),
-    { x: x + 150, y: y + height - 8 },
-    { beforeRelease: () => expect(byId(page, 'set-bench')).toBeInViewport({ ratio: 1 }) },
-  );
-  await expectOrder(page, ...rest, 'Airports');
-});
+    const { x, y, height } = (await list.boundingBox())!;
+    await touchDrag(
+      entry(page, 'Airports'),
+      { x: x + 150, y: y + height - 8 },
+      { beforeRelease: () => expect(byId(page, 'set-bench')).toBeInViewport({ ratio: 1 }) },
+    );
+    await expectOrder(page, ...rest, 'Airports');
+  },
+);
 
 test('a set is built with the keyboard alone', { tag: '@desktop' }, async ({ page }) => {
   await newSet(page);

@@ -11,7 +11,7 @@ import { SPACE, useStyles, type Theme } from '@/theme';
 import { Block } from './drag/Block';
 import type { Drag, DragController } from './drag/dragController';
 import { BENCH_HEAD, HEAD, TAIL } from './drag/geometry';
-import { EntryRow, type RowHost } from './EntryRow';
+import { EntryRow, TimingContext, type RowHost } from './EntryRow';
 import type { AnyEntry } from './setText';
 import type { SetActions } from './useSetActions';
 
@@ -93,23 +93,28 @@ const Column = memo(function Column(props: EntryListProps & { rowLimit: number }
     [actions, controller, onOpen],
   );
 
-  const previewed = new Map(preview.entries.map((entry) => [entry.id, entry]));
+  const previewed = useMemo(
+    () => new Map(preview.entries.map((entry) => [entry.id, entry])),
+    [preview],
+  );
   const shiftOf = (id: string) => (drag ? (drag.shifts.get(id) ?? 0) : undefined);
   const block = (id: string) => ({ id, controller, shift: shiftOf(id) });
   const rows = (list: AnyEntry[], label: string) =>
     list.length > 0 && (
       <View role="list" aria-label={label}>
-        {list.map((entry) => (
-          <EntryRow
-            key={entry.id}
-            entry={entry}
-            host={host}
-            startSec={previewed.get(entry.id)?.startSec}
-            timeRunsOut={previewed.get(entry.id)?.timeRunsOut ?? false}
-            shift={shiftOf(entry.id)}
-            lit={entry.id === (drag?.cargo.entry.id ?? litId)}
-          />
-        ))}
+        <TimingContext value={previewed}>
+          {list.map((entry) => (
+            <EntryRow
+              key={entry.id}
+              entry={entry}
+              host={host}
+              benched={entry.startSec === undefined}
+              timeRunsOut={previewed.get(entry.id)?.timeRunsOut ?? false}
+              shift={shiftOf(entry.id)}
+              lit={entry.id === (drag?.cargo.entry.id ?? litId)}
+            />
+          ))}
+        </TimingContext>
       </View>
     );
 

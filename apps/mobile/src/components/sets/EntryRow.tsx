@@ -1,5 +1,6 @@
+import type { TimedEntry } from '@notebook/domain/sets/timeline';
 import { clockText } from '@notebook/domain/time/clockText';
-import { memo, type KeyboardEvent } from 'react';
+import { createContext, memo, useContext, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -27,19 +28,18 @@ export interface RowHost {
 interface EntryRowProps {
   entry: AnyEntry;
   host: RowHost;
-  /** These follow a drag, while `entry` waits for the drop. No start means the bench. */
-  startSec: number | undefined;
+  benched: boolean;
+  /** This follows a drag, while `entry` waits for the drop. */
   timeRunsOut: boolean;
   shift: number | undefined;
   /** Being dragged, or just added. */
   lit: boolean;
 }
 
-function Row({ entry, host, startSec, timeRunsOut, shift, lit }: EntryRowProps) {
+function Row({ entry, host, benched, timeRunsOut, shift, lit }: EntryRowProps) {
   const { t } = useTranslation('sets');
   const styles = useStyles(makeStyles);
   const { actions, controller } = host;
-  const benched = entry.startSec === undefined;
   const title = bitName(entry.label);
   const commands = {
     moveUp: () => actions.step(entry, -1),
@@ -80,9 +80,7 @@ function Row({ entry, host, startSec, timeRunsOut, shift, lit }: EntryRowProps) 
             style={styles.content}
           >
             <View style={styles.start}>
-              <AppText variant="time" tone={timeRunsOut ? 'bad' : 'accent'}>
-                {startSec === undefined ? '' : clockText(startSec)}
-              </AppText>
+              <StartTime entryId={entry.id} />
               {timeRunsOut && (
                 <AppText variant="tabLabel" tone="bad">
                   {t('entry.timeRunsOut')}
@@ -111,13 +109,29 @@ function Row({ entry, host, startSec, timeRunsOut, shift, lit }: EntryRowProps) 
   );
 }
 
+/** The running order by id, as it would be after the drag under way. */
+export const TimingContext = createContext<ReadonlyMap<string, TimedEntry>>(new Map());
+
+/** One edit can move every start time, so they are redrawn without their rows. */
+function StartTime({ entryId }: { entryId: string }) {
+  const timed = useContext(TimingContext).get(entryId);
+  return (
+    timed && (
+      <AppText variant="time" tone={timed.timeRunsOut ? 'bad' : 'accent'}>
+        {clockText(timed.startSec)}
+      </AppText>
+    )
+  );
+}
+
+const UNTIMED = { startSec: 0, timeRunsOut: false };
 const COMMANDS = ['moveUp', 'moveDown', 'remove'] as const;
 
 /** Every edit makes all entries anew, so they are compared by their fields. */
 export const EntryRow = memo(
   Row,
   ({ entry: before, ...was }, { entry: after, ...is }) =>
-    shallowEqual(was, is) && shallowEqual(before, after),
+    shallowEqual(was, is) && shallowEqual({ ...before, ...UNTIMED }, { ...after, ...UNTIMED }),
 );
 
 const makeStyles = ({ colors, accent, tones }: Theme) =>

@@ -141,10 +141,7 @@ function Changes({ before, after }: Pick<FitProposal, 'before' | 'after'>) {
       </AppText>
       {changed.map((entry) => (
         <View key={entry.id} testID="fit-change" style={styles.line}>
-          <Icon
-            name={trims ? 'cut-outline' : 'add-circle'}
-            tone={trims ? 'caution' : 'good'}
-          />
+          <Icon name={trims ? 'cut-outline' : 'add-circle'} tone={trims ? 'caution' : 'good'} />
           <View style={styles.grows}>
             <AppText variant="rowTitle" numberOfLines={1}>
               {bitName(entry.label)}

@@ -147,6 +147,8 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
               variant="neutral"
               icon="timer-outline"
               label={t('fit.title')}
+              // It works from the stored set, which is behind the screen until a save succeeds.
+              disabled={failure !== null}
               testID="set-fit"
               onPress={() => setSheet({ name: 'fit' })}
               style={!wide && styles.grows}

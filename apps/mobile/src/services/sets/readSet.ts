@@ -2,48 +2,43 @@ import type { Stored } from '@notebook/domain/records/envelope';
 import type { SetEntry } from '@notebook/domain/records/setList';
 import type { Version } from '@notebook/domain/records/version';
 import { allEntries } from '@notebook/domain/sets/edits';
-import type { Material, VersionFacts } from '@notebook/domain/sets/material';
+import type { BitFacts, Material, VersionFacts } from '@notebook/domain/sets/material';
 import { isBit, timelineOf, type TimedEntry, type Timeline } from '@notebook/domain/sets/timeline';
 import { displayTitle } from '@notebook/domain/text/openingLine';
 import { countSpokenWords } from '@notebook/domain/text/words';
 import { lengthOf } from '@notebook/domain/time/length';
 import { oldestFirst } from '@notebook/domain/versions/shownVersion';
-import { groupBy } from '@/utils/collections';
-import { readListedBits } from '../db/listedBits';
 import type { Reader } from '../db/reader';
+import { readSetBits, type SetBit } from '../db/setBits';
 import { readPace } from '../material/pace';
 
 export const bitIdsOf = (entries: SetEntry[]) => [
   ...new Set(entries.filter(isBit).map(({ bitId }) => bitId)),
 ];
 
-export const lengthOfVersion = ({ body, targetSec }: Version, wordsPerMinute: number) =>
+export const lengthOfVersion = (
+  { body, targetSec }: Pick<Version, 'body' | 'targetSec'>,
+  wordsPerMinute: number,
+) =>
   lengthOf({ words: targetSec === null ? countSpokenWords(body) : 0, targetSec }, wordsPerMinute);
 
-export async function readSetMaterial(db: Reader, bitIds: string[]): Promise<Material> {
-  const bits = [...(await db.getMany('bit', bitIds)).values()];
-  const setupIds = bits.flatMap((bit) => bit.callbackToBitId ?? []);
-  const listed = await readListedBits(db, [...bitIds, ...setupIds]);
-  const versionsByBit = groupBy(await db.referring('version', bitIds), ({ bitId }) => bitId);
-  const wordsPerMinute = await readPace(db);
+function factsOf(bit: SetBit, wordsPerMinute: number): BitFacts {
+  const dated = oldestFirst(bit.versions);
+  const versions = dated.map(({ id, name, body, targetSec }): VersionFacts => {
+    if (body === null) return { id, name, ...bit.shown, estimated: targetSec === null };
+    const length = lengthOfVersion({ body, targetSec }, wordsPerMinute);
+    return { id, name, title: displayTitle(bit.ownTitle, body), ...length };
+  });
+  const active = versions[dated.findIndex(({ body }) => body === null)]!;
+  const { id, cue, status, record, setupId, setupTitle } = bit;
+  const setup = setupId === null ? null : { bitId: setupId, title: setupTitle };
+  return { id, cue, status, record, setup, active, versions };
+}
 
-  return Object.fromEntries(
-    bits.flatMap(({ id, title, cue, status, callbackToBitId: setupId }) => {
-      const row = listed.get(id);
-      const versions = oldestFirst(versionsByBit.get(id) ?? []).map((version): VersionFacts => ({
-        id: version.id,
-        name: version.name,
-        title: displayTitle(title, version.body),
-        ...lengthOfVersion(version, wordsPerMinute),
-      }));
-      const active = versions.find((version) => version.id === row?.versionId);
-      if (!row || !active) return [];
-      const record = { count: row.ratingCount, mean: row.ratingMean };
-      const setup =
-        setupId === null ? null : { bitId: setupId, title: listed.get(setupId)?.title ?? null };
-      return [[id, { id, cue, status, record, setup, active, versions }]];
-    }),
-  );
+export async function readSetMaterial(db: Reader, bitIds: string[]): Promise<Material> {
+  const bits = await readSetBits(db, bitIds);
+  const wordsPerMinute = await readPace(db);
+  return Object.fromEntries(bits.map((bit) => [bit.id, factsOf(bit, wordsPerMinute)]));
 }
 
 export interface SetSource {

@@ -1,5 +1,12 @@
 import { PACE_ID } from '@notebook/domain/records/pace';
-import { append, bitEntry, giveRole, placeBeside, switchVersion, toBench } from '@notebook/domain/sets/arrange';
+import {
+  append,
+  bitEntry,
+  giveRole,
+  placeBeside,
+  switchVersion,
+  toBench,
+} from '@notebook/domain/sets/arrange';
 import fc from 'fast-check';
 import { ALL_BITS } from '@/services/db/bitList';
 import { createBit } from '@/services/material/createBit';
@@ -88,7 +95,11 @@ test('a bit restored from Trash is back in its place, whatever was edited around
   change(({ timeline }) => [toBench(timeline.entries[0].id)]);
   await restore();
   await settle();
-  expect(shown().timeline.entries.map(({ title }) => title)).toEqual(['Bit 100', 'Bit 150', 'crowd']);
+  expect(shown().timeline.entries.map(({ title }) => title)).toEqual([
+    'Bit 100',
+    'Bit 150',
+    'crowd',
+  ]);
 });
 
 test("a toast's Undo takes back its own step, not the latest", async () => {
@@ -121,6 +132,21 @@ test('Fit prefers what shows have rated, keeps to the filter and leaves retired 
     ['Bit 150', null],
   ]);
   expect(await fitted({ ...ALL_BITS, query: '200' })).toEqual([['Bit 200', null]]);
+});
+
+test('a callback names its missing setup, and says so once that is in Trash', async () => {
+  const { notebook, id, bits, shown, settle } = await openSet();
+  await notebook.write(async (tx) => {
+    await tx.patch('bit', [bits[0].id], { callbackToBitId: bits[1].id, cue: '42' });
+    await addBitsToSet(tx, id, [bits[0].id]);
+  });
+  await settle();
+  expect(shown().timeline.entries).toMatchObject([
+    { label: '42', estimated: true, setupProblem: 'missing', bit: { setup: { title: 'Bit 100' } } },
+  ]);
+  await notebook.write((tx) => tx.patch('bit', [bits[1].id], { deleted: true }));
+  await settle();
+  expect(shown().timeline.entries[0].bit.setup.title).toBeNull();
 });
 
 /** The total, worked out afresh from the records with none of the app's rules. */
@@ -200,9 +226,15 @@ test('random edits keep every total right, and undo returns each earlier state',
       for (const [kind, which, roll] of steps) {
         const bit = await notebook.read((db) => db.get('bit', pick(bits, which).id));
         const { entries, bench } = shown().timeline;
-        const given = { bit, roll, entry: pick([...entries, ...bench], which), newId: device.newId };
+        const given = {
+          bit,
+          roll,
+          entry: pick([...entries, ...bench], which),
+          newId: device.newId,
+        };
         if (kind in otherEdits) await notebook.write((tx) => otherEdits[kind](tx, given));
-        else if (change((now) => setEdits[kind](now, given) || [])) states.push(content(shown().set));
+        else if (change((now) => setEdits[kind](now, given) || []))
+          states.push(content(shown().set));
         await expectAllToAgree(states.at(-1));
       }
 

@@ -30,7 +30,11 @@ async function openFullSet() {
   const { device, bits } = await withBits();
   const setId = await device.notebook.write(async (tx) => {
     const { id } = createSet(tx, { name: 'Tuesday' });
-    await addBitsToSet(tx, id, bits.map(({ bit }) => bit.id));
+    await addBitsToSet(
+      tx,
+      id,
+      bits.map(({ bit }) => bit.id),
+    );
     return id;
   });
   const app = await renderApp({ device, url: `/sets/${setId}` });
@@ -136,8 +140,9 @@ test('a bit is added to a set from its editor, with a notice of the repeat and a
   await app.relaunch(`/bits/${bits[0].bit.id}`);
   await press('bit-to-set');
   await press('add-to-set-row');
+  await waitFor(() => expect(screen.queryByTestId('add-to-set-row')).toBeNull());
   await screen.findByText('Added to Tuesday, which now repeats a bit.');
   expect(await entryCount()).toBe(4);
   await press('toast-action');
-  expect(await entryCount()).toBe(3);
+  await waitFor(async () => expect(await entryCount()).toBe(3));
 });

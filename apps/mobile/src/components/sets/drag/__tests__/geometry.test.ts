@@ -1,4 +1,13 @@
-import { ARRIVING, BENCH_HEAD, dropPlace, intentOf, scrollSpeed, shiftsFor, swipeRemoves, TAIL } from '../geometry';
+import {
+  ARRIVING,
+  BENCH_HEAD,
+  dropPlace,
+  intentOf,
+  scrollSpeed,
+  shiftsFor,
+  swipeRemoves,
+  TAIL,
+} from '../geometry';
 
 /** a 0-60, b 60-160, c 160-220, the tail to 280, the bench's head to 320, then x to 380. */
 const column = {
