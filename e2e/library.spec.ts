@@ -116,11 +116,10 @@ test('a long list keeps its place and finds its way back', { tag: '@phone' }, as
   await list.evaluate((scroller) => scroller.scrollBy(0, -130));
   const topOf = async (n: number) => (await row(n).boundingBox())?.y ?? NaN;
   const before = await topOf(5);
-  const rowHeight = (await topOf(4)) - before;
   await row(5).click();
   await expect(byId(page, 'bit-body')).toHaveText('Idea 5.');
   await byId(page, 'back').click();
-  await expect.poll(async () => Math.abs((await topOf(5)) - before)).toBeLessThanOrEqual(rowHeight);
+  await expect.poll(() => topOf(5)).toBeCloseTo(before, -1);
   await list.evaluate((scroller) => scroller.scrollBy(0, -1e6));
   await expect(row(260)).toBeInViewport();
 });

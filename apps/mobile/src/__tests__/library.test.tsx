@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ALL_BITS, readMatchingIds } from '@/services/db/bitList';
 import { captureFromLink, holdCapture, saveCaptures } from '@/services/material/capture';
 import { createBit } from '@/services/material/createBit';
+import { expectBody, writeBody } from '@/test-utils/bodyPage';
 import { renderApp } from '@/test-utils/renderApp';
 import { testDevice } from '@/test-utils/testDevice';
 
@@ -16,7 +17,20 @@ async function capture(text) {
   fireEvent.press(screen.getByTestId('capture-save'));
 }
 
-it('shows a bit with no title by its first line, after a relaunch too', async () => {
+it('lists a new bit with no title by its first line, after a relaunch too', async () => {
+  const app = await renderApp();
+  await press('bit-new');
+  await expectBody('');
+  writeBody('Self checkout\nI am the unexpected item.');
+  await press('back');
+  await expectCount('1 bit');
+
+  await app.relaunch();
+  expect(await screen.findByText('Self checkout')).toBeOnTheScreen();
+  await expectCount('1 bit');
+});
+
+it('keeps a captured bit, its label and the half-typed next idea through a relaunch', async () => {
   const app = await renderApp();
   await screen.findByText('Write your first bit');
   await capture('My gym sent a card\nIt says they miss me. #Gym');

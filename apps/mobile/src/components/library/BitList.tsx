@@ -1,9 +1,8 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { memo, useCallback, type ReactElement, type RefObject } from 'react';
 import { Platform, View } from 'react-native';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { BitRow } from '@/services/db/bitList';
-import { WhileShown } from './WhileShown';
 
 export type BitListRef = FlashListRef<BitRow | null>;
 
@@ -22,34 +21,20 @@ const DRAW_AHEAD_PT = 250;
 /** By position, so that the list stays put when an edited bit moves to its top. */
 const slotKey = (_row: BitRow | null, index: number) => String(index);
 
-export const BitList = memo(function BitList(props: BitListProps) {
-  const topRowRef = useRef(0);
-  return (
-    <WhileShown>
-      <ShownList {...props} topRowRef={topRowRef} />
-    </WhileShown>
-  );
-});
-
-interface ShownListProps extends BitListProps {
-  /** Outlives the list, which starts again at this row. */
-  topRowRef: RefObject<number>;
-}
-
-function ShownList({ listRef, slots, renderRow, onShowFrom, id, topRowRef }: ShownListProps) {
-  const [startRow] = useState(() => Math.min(topRowRef.current, slots.length - 1));
+export const BitList = memo(function BitList({
+  listRef,
+  slots,
+  renderRow,
+  onShowFrom,
+  id,
+}: BitListProps) {
   const renderItem = useCallback<ListRenderItem<BitRow | null>>(
     ({ item, index }) => (
       <View id={`${id}-${index}`}>{item ? renderRow(item) : <Skeleton rows={1} />}</View>
     ),
     [id, renderRow],
   );
-
-  function follow() {
-    topRowRef.current = Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0);
-    onShowFrom(topRowRef.current);
-  }
-
+  const follow = () => onShowFrom(listRef.current?.getFirstVisibleIndex() ?? 0);
   return (
     <FlashList
       ref={listRef}
@@ -58,7 +43,6 @@ function ShownList({ listRef, slots, renderRow, onShowFrom, id, topRowRef }: Sho
       keyExtractor={slotKey}
       renderItem={renderItem}
       drawDistance={DRAW_AHEAD_PT}
-      initialScrollIndex={startRow > 0 ? startRow : undefined}
       onScroll={follow}
       onEndReached={follow}
       onEndReachedThreshold={0}
@@ -67,4 +51,4 @@ function ShownList({ listRef, slots, renderRow, onShowFrom, id, topRowRef }: Sho
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
     />
   );
-}
+});

@@ -28,7 +28,7 @@ export const useLibraryKeys: typeof native.useLibraryKeys = (keys) => {
     const search = document.getElementById('library-search');
     const covered =
       !search?.offsetParent ||
-      search.closest('[aria-hidden=true],[inert]') ||
+      getComputedStyle(search).visibility === 'hidden' ||
       document.querySelector('[aria-modal=true]');
     const { target } = event;
     if (covered || !(target instanceof HTMLElement)) return;

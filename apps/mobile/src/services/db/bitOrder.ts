@@ -1,6 +1,5 @@
 import { isSearch, parseQuery } from '@notebook/domain/search/query';
 import { matchExpression, matchingBits, type BitFilter, type BitSort } from './bitFilter';
-import type { SqlValue } from './driver';
 import type { Reader } from './reader';
 
 export interface Stretch {
