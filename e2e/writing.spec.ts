@@ -195,6 +195,7 @@ test('no way of leaving loses a line', async ({ context }) => {
 test('switching bit or hiding the app saves at once', { tag: '@desktop' }, async ({ page }) => {
   await page.goto('/');
   await capture(page, 'First', 'Second');
+  await expectRows(page, 'bit-row', ['Second', 'First']);
   await (await rowAt(page, 'bit-row', 0)).click();
   await body(page).pressSequentially(' thoughts');
   await byId(page, 'bit-row').filter({ hasText: 'First' }).click();
@@ -246,7 +247,7 @@ test(
     const devtools = await page.context().newCDPSession(page);
     const { origin } = new URL(baseURL!);
     await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
-    await paste(page, { 'text/plain': `${'And another thing. '.repeat(5_000)}\nZebra crossing` });
+    await paste(page, { 'text/plain': `Rant\n${'And another thing. '.repeat(5_000)}\nZebra crossing` });
     await expect(byId(page, 'save-failure')).toContainText('Not saved yet');
     await expect(lines(page).last()).toHaveText('Zebra crossing');
     await devtools.send('Storage.overrideQuotaForOrigin', { origin });
