@@ -1,5 +1,7 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import { createElement, useEffect, useState, type ComponentType } from 'react';
+import { createElement, useContext, useEffect, useState, type ComponentType } from 'react';
+import { View } from 'react-native';
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { AboveTabBarContext, Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -49,12 +51,15 @@ function LoadedScreen(props: RouteScreenProps) {
 /** Draws whichever screen the route table names, with an error boundary of its own. */
 export function RouteScreen(props: RouteScreenProps) {
   const isRoot = useNavigationState((state) => state.routes[0]?.key === props.route.key);
-  const wide = useIsWide();
+  const aboveTabBar = !useIsWide() && isRoot;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
   return (
-    <AboveTabBarContext value={isRoot && !wide}>
-      <ErrorBoundary header={!isRoot && <PushedHeader />}>
-        <LoadedScreen {...props} />
-      </ErrorBoundary>
+    <AboveTabBarContext value={aboveTabBar}>
+      <View style={{ flex: 1, marginBottom: aboveTabBar ? tabBarHeight : 0 }}>
+        <ErrorBoundary header={!isRoot && <PushedHeader />}>
+          <LoadedScreen {...props} />
+        </ErrorBoundary>
+      </View>
     </AboveTabBarContext>
   );
 }

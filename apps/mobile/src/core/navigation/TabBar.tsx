@@ -1,5 +1,9 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation(AREAS);
   const styles = useStyles(makeStyles);
   const wide = useIsWide();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const current = state.routes[state.index]!;
   const rootName = TABS[state.index]!.routes[0].name;
   const atRoot = (getFocusedRouteNameFromRoute(current) ?? rootName) === rootName;
@@ -33,6 +38,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
+      // Its height as a rail must not be taken for its height as a bar.
+      key={String(wide)}
+      onLayout={wide ? undefined : ({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       role="tablist"
       aria-label={t('tabs.label')}
       aria-orientation={wide ? 'vertical' : 'horizontal'}
@@ -73,7 +81,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const makeStyles = ({ colors, accent }: Theme) =>
   StyleSheet.create({
+    // Over the stack, whose root leaves room for it, so that nothing moves when it hides.
     bar: {
+      position: 'absolute',
+      start: 0,
+      end: 0,
+      bottom: 0,
       flexDirection: 'row',
       paddingTop: SPACE.xs,
       paddingHorizontal: SPACE.sm,
