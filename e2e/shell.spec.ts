@@ -95,6 +95,7 @@ test(
     await page.setViewportSize({ width: 390, height: 480 });
     await page.goto('/');
     await capture(page, 'The oldest bit', ...Array.from({ length: 9 }, (_, n) => `Filler ${n}`));
+    await expect(byId(page, 'library-count')).toContainText('10 bits');
     const oldest = byId(page, 'bit-row').filter({ hasText: 'The oldest bit' });
     await expect(async () => {
       await byId(page, 'bit-row').first().hover();

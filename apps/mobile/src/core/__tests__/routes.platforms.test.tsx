@@ -5,13 +5,6 @@ import { testDevice } from '@/test-utils/testDevice';
 import { RouteScreen } from '../navigation/RouteScreen';
 import { ALL_ROUTES } from '../routes';
 
-// The editor's web view has no native half here, and no server for its page.
-jest.mock('@expo/dom-webview', () => ({ WebView: () => null }));
-jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
-  __esModule: true,
-  default: () => ({ url: 'http://localhost/' }),
-}));
-
 /** Screens that do their work and give way to another. */
 const LEADS_TO = { Capture: 'Library' };
 
