@@ -5,6 +5,11 @@ export type RouteParams = {
   Bit: { bitId: string; versionId?: string; query?: string; isNew?: boolean };
   Sets: undefined;
   Set: { setId: string };
+  Shows: undefined;
+  /** `isNew` heads it Log show. */
+  Show: { showId: string; isNew?: boolean };
+  Venues: undefined;
+  Venue: { venueId: string };
   Settings: undefined;
   Trash: undefined;
 };

@@ -10,7 +10,7 @@ export const NO_RATINGS: TrackRecord = { count: 0, mean: null };
 
 const meanOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-/** One show's stars for each bit, version and alternate. A bit told twice is rated once. */
+/** One show's stars for each bit, version and alternate. A bit told twice is rated once; skipped, never. */
 export function starsInShow(snapshot: Performed[]): Map<string, number> {
   const given = new Map<string, number[]>();
   const add = (subjectId: string | null, stars: number | null) => {
@@ -18,7 +18,7 @@ export function starsInShow(snapshot: Performed[]): Map<string, number> {
       given.set(subjectId, [...(given.get(subjectId) ?? []), stars]);
     }
   };
-  for (const performed of snapshot) {
+  for (const performed of snapshot.filter(({ skipped }) => !skipped)) {
     add(performed.bitId, performed.stars);
     add(performed.versionId, performed.stars);
     for (const alternate of performed.alternates) add(alternate.id, alternate.stars);

@@ -4,6 +4,7 @@ import { labelSchema } from './label';
 import { paceSchema } from './pace';
 import { setListSchema } from './setList';
 import { showSchema } from './show';
+import { bookerSchema, venueSchema } from './venue';
 import { versionSchema } from './version';
 
 const SCHEMAS = {
@@ -12,6 +13,8 @@ const SCHEMAS = {
   bit: bitSchema,
   version: versionSchema,
   set: setListSchema,
+  venue: venueSchema,
+  booker: bookerSchema,
   show: showSchema,
 };
 
@@ -27,7 +30,8 @@ const REFERENCES: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
     [...set.entries, ...set.bench].flatMap((entry) =>
       entry.type === 'bit' ? [entry.bitId, entry.versionId] : [],
     ),
-  show: (show) => show.snapshot.map((performed) => performed.bitId),
+  booker: (booker) => booker.venueIds,
+  show: (show) => [...show.snapshot.map(({ bitId }) => bitId), show.venueId, ...show.recordingIds],
 };
 
 export function referencesOf<K extends Kind>(kind: K, record: Fields[K]): string[] {

@@ -25,6 +25,8 @@ export const setListSchema = v.object({
   bench: v.array(entrySchema),
   openerEntryId: v.nullable(id),
   closerEntryId: v.nullable(id),
+  /** The room that the set is for. */
+  venueId: v.optional(v.nullable(id), null),
   createdAt: instant,
   updatedAt: instant,
 });

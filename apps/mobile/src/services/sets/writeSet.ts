@@ -17,6 +17,7 @@ export function createSet(tx: Transaction, fields: Partial<SetList> & { name: st
     bench: [],
     openerEntryId: null,
     closerEntryId: null,
+    venueId: null,
     createdAt: tx.now,
     updatedAt: tx.now,
     ...fields,

@@ -2,8 +2,9 @@ import type { Show } from '@notebook/domain/records/show';
 import { dayOf } from '@notebook/domain/time/day';
 import type { Transaction } from '../db/transaction';
 
-export interface NewShow
-  extends Partial<Pick<Show, 'id' | 'setId' | 'snapshot' | 'stageSec' | 'recordingIds'>> {
+export interface NewShow extends Partial<
+  Pick<Show, 'id' | 'setId' | 'snapshot' | 'stageSec' | 'recordingIds'>
+> {
   /** The show is dated by the local day that this falls on. Now, if left out. */
   startedAt?: number;
 }
