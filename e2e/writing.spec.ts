@@ -247,7 +247,9 @@ test(
     const devtools = await page.context().newCDPSession(page);
     const { origin } = new URL(baseURL!);
     await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
-    await paste(page, { 'text/plain': `Rant\n${'And another thing. '.repeat(5_000)}\nZebra crossing` });
+    await paste(page, {
+      'text/plain': `Rant\n${'And another thing. '.repeat(5_000)}\nZebra crossing`,
+    });
     await expect(byId(page, 'save-failure')).toContainText('Not saved yet');
     await expect(lines(page).last()).toHaveText('Zebra crossing');
     await devtools.send('Storage.overrideQuotaForOrigin', { origin });
