@@ -15,6 +15,7 @@ const UNCOMPILED_PACKAGES = [
   '@reduxjs/toolkit',
   'react-redux',
   'immer',
+  '@exodus/bytes',
 ];
 
 /**

@@ -17,6 +17,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    entitlements: {
+      'com.apple.developer.icloud-container-identifiers': [`iCloud.${APP_ID}`],
+      'com.apple.developer.icloud-services': ['CloudKit'],
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

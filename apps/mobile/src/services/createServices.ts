@@ -4,10 +4,11 @@ import type { Environment } from './db/transaction';
 import { startAutosave } from './drafts/autosave';
 import { createDraftStore, type DraftStorage } from './drafts/draftStore';
 import type { Services } from './services';
+import { createSyncRunner } from './sync/runner';
 
 export async function createServices(
   driver: SqlDriver,
-  environment: Environment,
+  environment: Environment & Pick<Services, 'loadCloud'>,
   draftStorage: DraftStorage,
 ): Promise<Services> {
   const notebook = await openNotebook(driver, environment);
@@ -24,5 +25,6 @@ export async function createServices(
     autosave.stop();
     await notebook.close();
   }
-  return { ...environment, drafts, autosave, notebook: { ...notebook, erase, close } };
+  const services = { ...environment, drafts, autosave, notebook: { ...notebook, erase, close } };
+  return { ...services, sync: createSyncRunner(services) };
 }

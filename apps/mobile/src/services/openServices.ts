@@ -6,6 +6,8 @@ import type { Services } from './services';
 
 const UNMOUNT_WAIT_MS = 100;
 
+const loadCloud = async () => (await import('./cloud/cloud')).cloud;
+
 interface Options {
   /** "Use here": take the notebook from the tab that has it. */
   takeOver: boolean;
@@ -23,12 +25,14 @@ export function openServices({ takeOver, onTakenOver }: Options): Promise<Servic
   }
   const opening: Promise<Services> = openDriver({ takeOver, onWantedElsewhere: handOver }).then(
     (driver) =>
-      createServices(driver, { now: Date.now, newId: randomUUID }, openDraftStorage()).catch(
-        async (error: unknown) => {
-          await driver.close();
-          throw error;
-        },
-      ),
+      createServices(
+        driver,
+        { now: Date.now, newId: randomUUID, loadCloud },
+        openDraftStorage(),
+      ).catch(async (error: unknown) => {
+        await driver.close();
+        throw error;
+      }),
   );
   return opening;
 }

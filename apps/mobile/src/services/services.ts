@@ -1,11 +1,16 @@
+import type { Cloud } from './cloud/place';
 import type { Notebook } from './db/notebook';
 import type { Environment } from './db/transaction';
 import type { Autosave } from './drafts/autosave';
 import type { DraftStore } from './drafts/draftStore';
+import type { SyncRunner } from './sync/runner';
 
 /** All that the store is given. A test makes a second device by making a second one of these. */
 export interface Services extends Environment {
   notebook: Notebook;
   drafts: DraftStore;
   autosave: Autosave;
+  /** The platform's cloud adapters, which stay off the launch path. */
+  loadCloud(): Promise<Cloud>;
+  sync: SyncRunner;
 }

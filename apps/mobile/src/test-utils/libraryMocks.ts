@@ -16,7 +16,14 @@ jest.mock(
 
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digest: async (algorithm: string, bytes: Uint8Array) =>
+    Uint8Array.from(jest.requireActual('node:crypto').hash(algorithm, bytes, 'buffer')).buffer,
 }));
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 
 // FlashList's own Jest set-up names an export that it lacks, so only its measuring is replaced.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

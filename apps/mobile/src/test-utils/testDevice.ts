@@ -4,9 +4,11 @@ import type { SqlDriver } from '@/services/db/driver';
 import { wasmDriver } from '@/services/db/wasmDriver';
 import type { DraftStorage } from '@/services/drafts/draftStore';
 import type { Services } from '@/services/services';
+import { memoryCloud, type MemoryCloud } from './memoryCloud';
 
 export interface TestDevice extends Services {
   driver: SqlDriver;
+  cloud: MemoryCloud;
   /** The wall clock, for a test to move. Each reading adds a millisecond. */
   clock: { now: number };
   /** The same storage, opened as at a new launch. */
@@ -37,7 +39,18 @@ export async function testDevice(
   driver = memoryDriver(),
   clock = { now: Date.UTC(2027, 0, 6, 12) },
   drafts = memoryDrafts(),
+  cloud = memoryCloud(),
 ): Promise<TestDevice> {
-  const services = await createServices(driver, { now: () => clock.now++, newId }, drafts);
-  return { ...services, driver, clock, relaunch: () => testDevice(driver, clock, drafts) };
+  const services = await createServices(
+    driver,
+    { now: () => clock.now++, newId, loadCloud: async () => cloud },
+    drafts,
+  );
+  return {
+    ...services,
+    driver,
+    clock,
+    cloud,
+    relaunch: () => testDevice(driver, clock, drafts, cloud),
+  };
 }

@@ -24,6 +24,7 @@ export const KINDS = Object.keys(SCHEMAS) as Kind[];
 
 /** The ids that each kind points at. Storage indexes them, to answer "what uses this?". */
 const REFERENCES: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
+  label: (label) => [label.mergedInto ?? null],
   bit: (bit) => [...bit.labelIds, bit.callbackToBitId, bit.importId],
   version: (version) => [version.bitId],
   set: (set) =>

@@ -14,5 +14,11 @@ export const LABEL_COLORS = [
 ] as const;
 export type LabelColor = (typeof LABEL_COLORS)[number];
 
-export const labelSchema = v.object({ id, name: v.string(), color: v.picklist(LABEL_COLORS) });
+export const labelSchema = v.object({
+  id,
+  name: v.string(),
+  color: v.picklist(LABEL_COLORS),
+  /** On a deleted label: where bits that still arrive with it belong. */
+  mergedInto: v.optional(id),
+});
 export type Label = v.InferOutput<typeof labelSchema>;

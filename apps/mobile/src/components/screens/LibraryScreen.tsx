@@ -12,6 +12,7 @@ import { LibraryHeader } from '@/components/library/LibraryHeader';
 import { SelectionBar } from '@/components/library/SelectionBar';
 import { useLibraryKeys } from '@/components/library/useLibraryKeys';
 import { useSelection } from '@/components/library/useSelection';
+import { SyncNotices } from '@/components/sync/SyncNotices';
 import { CheckMark } from '@/components/ui/Checkbox';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
@@ -119,6 +120,7 @@ export function LibraryScreen() {
           />
         }
       />
+      <SyncNotices />
       {selectedIds && <SelectionBar bitIds={selectedIds} onDeleted={stop} />}
       <CaptureBar onSaved={onCaptured} hidden={selected !== null} />
       {showingKeys && <KeysSheet onClose={() => setShowingKeys(false)} />}

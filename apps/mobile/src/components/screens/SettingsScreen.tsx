@@ -4,9 +4,10 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { DeviceSection } from '@/components/settings/DeviceSection';
 import { NotebookSection } from '@/components/settings/NotebookSection';
+import { SyncSection } from '@/components/sync/SyncSection';
 
 /** In the order shown. */
-const SECTIONS = [NotebookSection, AppearanceSection, DeviceSection];
+const SECTIONS = [NotebookSection, AppearanceSection, SyncSection, DeviceSection];
 
 export function SettingsScreen() {
   const { t } = useTranslation();

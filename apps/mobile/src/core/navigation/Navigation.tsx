@@ -5,6 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useRunningSync } from '@/hooks/useSync';
 import { AREAS } from '@/i18n';
 import { useTheme } from '@/theme';
 import { ALL_ROUTES, FULL_SCREEN_ROUTES, SHARED_ROUTES, TABS } from '../routes';
@@ -82,6 +83,7 @@ export function Navigation() {
     [scheme, colors],
   );
   usePreloadedScreens();
+  useRunningSync();
   return (
     <NavigationContainer
       theme={theme}

@@ -34,7 +34,7 @@ export interface Notebook {
   close(): Promise<void>;
 }
 
-const DEVICE_KEY = 'device';
+export const DEVICE_KEY = 'device';
 const LAYOUT_KEY = 'derivedLayout';
 
 async function prepare(driver: SqlDriver, db: Reader, newId: () => string): Promise<Identity> {

@@ -33,7 +33,7 @@ export async function mergeLabels(tx: Transaction, fromIds: string[], intoId: st
     const labelIds = bit.labelIds.map((id) => (merged.includes(id) ? intoId : id));
     tx.put('bit', { ...bit, labelIds: [...new Set(labelIds)] });
   }
-  await tx.patch('label', merged, { deleted: true });
+  await tx.patch('label', merged, { deleted: true, mergedInto: intoId });
 }
 
 /** Makes one label of those that share a name. The lowest id stays, so all devices agree. */
@@ -41,6 +41,14 @@ export async function mergeNamesakeLabels(tx: Transaction): Promise<void> {
   for (const namesakes of groupBy(await tx.all('label'), ({ name }) => labelKey(name)).values()) {
     const [keptId, ...otherIds] = namesakes.map(({ id }) => id).sort();
     if (keptId && otherIds.length > 0) await mergeLabels(tx, otherIds, keptId);
+  }
+}
+
+/** After a sync: moves bits that arrived with a label which had been merged away meanwhile. */
+export async function followLabelMerges(tx: Transaction): Promise<void> {
+  const liveIds = (await tx.all('label')).map(({ id }) => id);
+  for (const label of await tx.referring('label', liveIds, { withDeleted: true })) {
+    if (label.deleted && label.mergedInto) await mergeLabels(tx, [label.id], label.mergedInto);
   }
 }
 
@@ -58,7 +66,9 @@ export async function renameLabel(tx: Transaction, id: string, newName: string):
  */
 export async function removeLabel(notebook: Notebook, id: string, intoId?: string): Promise<Undo> {
   const undo = await notebook.undoable((tx) =>
-    intoId ? mergeLabels(tx, [id], intoId) : tx.patch('label', [id], { deleted: true }),
+    intoId
+      ? mergeLabels(tx, [id], intoId)
+      : tx.patch('label', [id], { deleted: true, mergedInto: undefined }),
   );
   // Its name may have been used again by then.
   return () => undo().then(() => notebook.write(mergeNamesakeLabels));

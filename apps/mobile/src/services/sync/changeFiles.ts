@@ -1,0 +1,81 @@
+import { parseEnvelope, type Envelope } from '@notebook/domain/records/envelope';
+import { changesFileName, type SyncFile } from '@notebook/domain/sync/fileNames';
+import * as v from 'valibot';
+import { hashOf, readWhole } from '../cloud/hash';
+import type { Bytes, CloudPlace } from '../cloud/place';
+import { DEVICE_KEY, type Notebook } from '../db/notebook';
+import { readUnsent, rememberFile } from '../db/syncState';
+import { applyRecords } from './applyRecords';
+
+/** One transaction's worth: small enough that a save never waits long behind it. */
+const FILE_MAX_RECORDS = 1_000;
+const FILE_MAX_CHARS = 2_000_000;
+
+export type ChangesFile = Extract<SyncFile, { type: 'changes' }>;
+
+const fileSchema = v.object({ records: v.array(v.unknown()) });
+
+function recordsIn(bytes: Bytes): Envelope[] | null {
+  try {
+    const file = v.parse(fileSchema, JSON.parse(new TextDecoder().decode(bytes)));
+    return file.records.map(parseEnvelope);
+  } catch {
+    return null;
+  }
+}
+
+/** Applies files in the order given. Returns those that cannot be read, or not yet. */
+export async function pull(
+  notebook: Notebook,
+  place: CloudPlace,
+  device: string,
+  files: ChangesFile[],
+) {
+  const unread: ChangesFile[] = [];
+  let batch: { name: string; records: Envelope[] }[] = [];
+  let batchSize = 0;
+
+  // Small files are applied together, so that only the last draft of a sitting can conflict.
+  async function applyBatch() {
+    await notebook.write(async (tx) => {
+      if ((await tx.meta(DEVICE_KEY)) !== device) throw new Error('The library was erased.');
+      await applyRecords(
+        tx,
+        batch.flatMap(({ records }) => records),
+      );
+      for (const { name, records } of batch) await rememberFile(tx, name, records);
+    });
+    batch = [];
+    batchSize = 0;
+  }
+
+  for (const file of files) {
+    const bytes = await readWhole(place, file);
+    const records = bytes && recordsIn(bytes);
+    if (!records) {
+      unread.push(file);
+      continue;
+    }
+    batch.push({ name: file.name, records });
+    batchSize += Math.max(records.length / FILE_MAX_RECORDS, bytes.length / FILE_MAX_CHARS);
+    if (batchSize >= 1) await applyBatch();
+  }
+  if (batch.length > 0) await applyBatch();
+  return unread;
+}
+
+/** Empties the outbox into new files. */
+export async function push(notebook: Notebook, place: CloudPlace, device: string): Promise<void> {
+  let records: Envelope[];
+  let bytes: Bytes;
+  // It stops at a file with room to spare, or someone typing would keep it going for ever.
+  do {
+    records = await notebook.read((db) => readUnsent(db, FILE_MAX_RECORDS, FILE_MAX_CHARS));
+    if (records.length === 0) return;
+    bytes = new TextEncoder().encode(JSON.stringify({ records }));
+    const latest = records.reduce((high, { stamp }) => (stamp > high ? stamp : high), '');
+    const name = changesFileName(latest, device, await hashOf(bytes));
+    await place.write(name, bytes);
+    await notebook.write((tx) => rememberFile(tx, name, records));
+  } while (records.length === FILE_MAX_RECORDS || bytes.length >= FILE_MAX_CHARS);
+}
