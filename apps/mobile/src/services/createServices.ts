@@ -3,6 +3,7 @@ import { openNotebook } from './db/notebook';
 import type { Environment } from './db/transaction';
 import { startAutosave } from './drafts/autosave';
 import { createDraftStore, type DraftStorage } from './drafts/draftStore';
+import type { MediaStore } from './media/mediaStore';
 import type { Services } from './services';
 import { createSyncRunner } from './sync/runner';
 
@@ -10,8 +11,9 @@ export async function createServices(
   driver: SqlDriver,
   environment: Environment & Pick<Services, 'loadCloud'>,
   draftStorage: DraftStorage,
+  media: MediaStore,
 ): Promise<Services> {
-  const notebook = await openNotebook(driver, environment);
+  const notebook = await openNotebook(driver, environment, media.remove);
   const drafts = createDraftStore(draftStorage);
   const autosave = await startAutosave(notebook, drafts);
   async function erase() {
@@ -19,12 +21,19 @@ export async function createServices(
     await notebook.erase();
     autosave.stop();
     for (const key of drafts.keys()) drafts.remove(key);
+    await media.clear();
   }
   async function close() {
     await autosave.flush();
     autosave.stop();
     await notebook.close();
   }
-  const services = { ...environment, drafts, autosave, notebook: { ...notebook, erase, close } };
+  const services = {
+    ...environment,
+    media,
+    drafts,
+    autosave,
+    notebook: { ...notebook, erase, close },
+  };
   return { ...services, sync: createSyncRunner(services) };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createServices } from './createServices';
 import { openDraftStorage } from './db/openDraftStorage';
 import { openDriver } from './db/openDriver';
+import { openMediaStore } from './media/openMediaStore';
 import type { Services } from './services';
 
 const UNMOUNT_WAIT_MS = 100;
@@ -24,15 +25,20 @@ export function openServices({ takeOver, onTakenOver }: Options): Promise<Servic
     setTimeout(() => void services.notebook.close(), UNMOUNT_WAIT_MS);
   }
   const opening: Promise<Services> = openDriver({ takeOver, onWantedElsewhere: handOver }).then(
-    (driver) =>
-      createServices(
-        driver,
-        { now: Date.now, newId: randomUUID, loadCloud },
-        openDraftStorage(),
-      ).catch(async (error: unknown) => {
+    async (driver) => {
+      try {
+        const environment = { now: Date.now, newId: randomUUID, loadCloud };
+        return await createServices(
+          driver,
+          environment,
+          openDraftStorage(),
+          await openMediaStore(),
+        );
+      } catch (error) {
         await driver.close();
         throw error;
-      }),
+      }
+    },
   );
   return opening;
 }

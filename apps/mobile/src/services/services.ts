@@ -3,11 +3,13 @@ import type { Notebook } from './db/notebook';
 import type { Environment } from './db/transaction';
 import type { Autosave } from './drafts/autosave';
 import type { DraftStore } from './drafts/draftStore';
+import type { MediaStore } from './media/mediaStore';
 import type { SyncRunner } from './sync/runner';
 
 /** All that the store is given. A test makes a second device by making a second one of these. */
 export interface Services extends Environment {
   notebook: Notebook;
+  media: MediaStore;
   drafts: DraftStore;
   autosave: Autosave;
   /** The platform's cloud adapters, which stay off the launch path. */

@@ -5,6 +5,7 @@ import { wasmDriver } from '@/services/db/wasmDriver';
 import type { DraftStorage } from '@/services/drafts/draftStore';
 import type { Services } from '@/services/services';
 import { memoryCloud, type MemoryCloud } from './memoryCloud';
+import { memoryMedia } from './memoryMedia';
 
 export interface TestDevice extends Services {
   driver: SqlDriver;
@@ -40,17 +41,19 @@ export async function testDevice(
   clock = { now: Date.UTC(2027, 0, 6, 12) },
   drafts = memoryDrafts(),
   cloud = memoryCloud(),
+  media = memoryMedia(),
 ): Promise<TestDevice> {
   const services = await createServices(
     driver,
     { now: () => clock.now++, newId, loadCloud: async () => cloud },
     drafts,
+    media,
   );
   return {
     ...services,
     driver,
     clock,
     cloud,
-    relaunch: () => testDevice(driver, clock, drafts, cloud),
+    relaunch: () => testDevice(driver, clock, drafts, cloud, media),
   };
 }

@@ -39,6 +39,13 @@ export function referencesOf<K extends Kind>(kind: K, record: Fields[K]): string
   return [...new Set(REFERENCES[kind]?.(record))].filter((target) => target !== null);
 }
 
+/** The files that each kind owns. They travel with the record, and go when it is destroyed. */
+const MEDIA: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {};
+
+export function mediaOf<K extends Kind>(kind: K, record: Fields[K]): string[] {
+  return (MEDIA[kind]?.(record) ?? []).filter((name) => name !== null);
+}
+
 export class InvalidRecordError extends Error {}
 
 /** Checks a record against its kind, and drops any field that the kind does not declare. */

@@ -1,4 +1,4 @@
-import { KINDS, type Kind } from '@notebook/domain/records/kinds';
+import { KINDS, mediaOf, type Kind } from '@notebook/domain/records/kinds';
 import type { Change } from './derived/projection';
 import { DERIVED_LAYOUT, rebuildDerivedTables } from './derived/projections';
 import type { SqlDriver } from './driver';
@@ -51,7 +51,15 @@ async function prepare(driver: SqlDriver, db: Reader, newId: () => string): Prom
   return { device, latestStamp: (await db.meta(LATEST_STAMP_KEY)) ?? null };
 }
 
-export async function openNotebook(driver: SqlDriver, environment: Environment): Promise<Notebook> {
+/** A record in Trash keeps its files. They go when it is destroyed. */
+const mediaFreedBy = ({ before, after }: Change) =>
+  before?.data && !after.data ? mediaOf(before.kind, before.data) : [];
+
+export async function openNotebook(
+  driver: SqlDriver,
+  environment: Environment,
+  removeMedia?: (name: string) => Promise<void>,
+): Promise<Notebook> {
   const db = createReader((sql, params = []) => driver.all(sql, params));
   await migrate(driver);
   let identity = await inTransaction(driver, () => prepare(driver, db, environment.newId));
@@ -71,19 +79,24 @@ export async function openNotebook(driver: SqlDriver, environment: Environment):
     onStored?: (change: Change) => void,
   ): Promise<T> {
     const kinds = new Set<Kind>();
-    const result = await inTurn(() =>
-      inTransaction(driver, async () => {
+    const freedMedia: string[] = [];
+    const result = await inTurn(async () => {
+      const committed = await inTransaction(driver, async () => {
         const tx = createTransaction(driver, identity, environment, (changes) => {
           for (const change of changes) {
             kinds.add(change.after.kind);
+            freedMedia.push(...mediaFreedBy(change));
             onStored?.(change);
           }
         });
         const value = await work(tx);
         await tx.flush();
         return value;
-      }),
-    );
+      });
+      // The write stands even if a file will not go.
+      await Promise.allSettled(freedMedia.map((name) => removeMedia?.(name)));
+      return committed;
+    });
     if (kinds.size > 0) announce([...kinds]);
     return result;
   }
