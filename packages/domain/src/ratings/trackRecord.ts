@@ -10,6 +10,12 @@ export const NO_RATINGS: TrackRecord = { count: 0, mean: null };
 
 const meanOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
+/** The mean of the stars that were given. Null if none were. */
+export function meanOfGiven(stars: (number | null)[]): number | null {
+  const given = stars.filter((value) => value !== null);
+  return given.length > 0 ? meanOf(given) : null;
+}
+
 /** One show's stars for each bit, version and alternate. A bit told twice is rated once; skipped, never. */
 export function starsInShow(snapshot: Performed[]): Map<string, number> {
   const given = new Map<string, number[]>();

@@ -1,5 +1,7 @@
+import type { SetList } from '@notebook/domain/records/setList';
 import type { Show } from '@notebook/domain/records/show';
 import { dayOf } from '@notebook/domain/time/day';
+import type { Reader } from '../db/reader';
 import type { Transaction } from '../db/transaction';
 
 export interface NewShow extends Partial<
@@ -9,6 +11,12 @@ export interface NewShow extends Partial<
   startedAt?: number;
 }
 
+/** A venue in Trash takes no new shows. */
+export async function venueOfSet(db: Reader, set: SetList | undefined): Promise<string | null> {
+  const venue = set?.venueId ? await db.get('venue', set.venueId) : undefined;
+  return venue && !venue.deleted ? venue.id : null;
+}
+
 /** Logs a show, at the venue that its set is for. Open it with the route `Show`. */
 export async function createShow(tx: Transaction, fields: NewShow = {}): Promise<Show> {
   const { id = tx.newId(), setId = null, stageSec = null, startedAt = tx.now } = fields;
@@ -16,7 +24,7 @@ export async function createShow(tx: Transaction, fields: NewShow = {}): Promise
   const show: Show = {
     id,
     date: dayOf(startedAt),
-    venueId: set?.venueId ?? null,
+    venueId: await venueOfSet(tx, set),
     setId,
     setName: set?.name ?? '',
     stageSec: stageSec === null ? null : Math.round(stageSec),
