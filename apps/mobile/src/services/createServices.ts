@@ -4,6 +4,7 @@ import type { Environment } from './db/transaction';
 import { startAutosave } from './drafts/autosave';
 import { createDraftStore, type DraftStorage } from './drafts/draftStore';
 import type { MediaStore } from './media/mediaStore';
+import { recoverNotes } from './drafts/notesDraft';
 import type { Services } from './services';
 import { createSyncRunner } from './sync/runner';
 
@@ -16,6 +17,7 @@ export async function createServices(
   const notebook = await openNotebook(driver, environment, media.remove);
   const drafts = createDraftStore(draftStorage);
   const autosave = await startAutosave(notebook, drafts);
+  await recoverNotes({ notebook, drafts });
   async function erase() {
     void autosave.flush();
     await notebook.erase();

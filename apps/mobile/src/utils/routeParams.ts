@@ -8,8 +8,8 @@ export type RouteParams = {
   Shows: undefined;
   /** `isNew` heads it Log show. */
   Show: { showId: string; isNew?: boolean };
-  Venues: undefined;
   Venue: { venueId: string };
+  Booker: { bookerId: string };
   Settings: undefined;
   Trash: undefined;
 };

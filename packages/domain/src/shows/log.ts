@@ -11,9 +11,7 @@ export function rated(performed: Performed, alternateId: string | null, stars: n
 
 /** What choosing another set would throw away. */
 export const hasRatedSetBits = (snapshot: Performed[]) =>
-  snapshot.some(
-    (it) => !it.added && [it, ...it.alternates].some(({ stars }) => stars !== null),
-  );
+  snapshot.some((it) => !it.added && [it, ...it.alternates].some(({ stars }) => stars !== null));
 
 /** Another set's entries take the place of the old ones. Bits added on the night stay. */
 export const withSetEntries = (snapshot: Performed[], entries: Performed[]) => [

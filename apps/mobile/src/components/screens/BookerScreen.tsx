@@ -17,12 +17,19 @@ export function BookerScreen({ route }: ScreenProps<'Booker'>) {
   const { data: bookers, isFetching, error, refetch } = useBookersQuery();
   const { data: venues = [] } = useVenuesQuery();
   const booker = bookers?.find(({ id }) => id === bookerId);
-  if (!booker) return <MissingPage kind="booker" loading={isFetching} error={error} onRetry={refetch} />;
+  if (!booker)
+    return <MissingPage kind="booker" loading={isFetching} error={error} onRetry={refetch} />;
 
   const change = (fields: Partial<Booker>) => write((tx) => tx.patch('booker', [bookerId], fields));
   return (
     <RecordPage key={bookerId} kind="booker" id={bookerId} name={booker.name}>
-      <LineField required label={t('name')} value={booker.name} testID="booker-name" onCommit={(name) => change({ name })} />
+      <LineField
+        required
+        label={t('name')}
+        value={booker.name}
+        testID="booker-name"
+        onCommit={(name) => change({ name })}
+      />
       <LineField
         label={t('booker.contact')}
         placeholder={t('booker.contactPlaceholder')}
@@ -34,7 +41,12 @@ export function BookerScreen({ route }: ScreenProps<'Booker'>) {
       />
       <TiesGroup
         kind="venue"
-        options={venues.map(({ id, name, city }) => ({ id, name, detail: city, chosen: booker.venueIds.includes(id) }))}
+        options={venues.map(({ id, name, city }) => ({
+          id,
+          name,
+          detail: city,
+          chosen: booker.venueIds.includes(id),
+        }))}
         tie={(tx, venueId, tied) => tieBooker(tx, bookerId, venueId, tied)}
         onOpen={(venueId) => navigation.navigate('Venue', { venueId })}
       />

@@ -66,7 +66,12 @@ export function ShowsScreen() {
         contentContainerStyle={styles.list}
         renderItem={({ item: { id, ...card } }) => (
           <View style={styles.card}>
-            <ListCard {...card} selected={wide && id === openId} testID={`${kind}-row`} onPress={() => open(id)} />
+            <ListCard
+              {...card}
+              selected={wide && id === openId}
+              testID={`${kind}-row`}
+              onPress={() => open(id)}
+            />
           </View>
         )}
       />
@@ -87,7 +92,11 @@ export function ShowsScreen() {
       <View style={styles.kinds}>
         <Segmented
           label={t('lists')}
-          options={KINDS.map((value) => ({ value, label: t(`${value}.plural`), testID: `list-${value}s` }))}
+          options={KINDS.map((value) => ({
+            value,
+            label: t(`${value}.plural`),
+            testID: `list-${value}s`,
+          }))}
           value={kind}
           onChange={setKind}
         />

@@ -23,14 +23,30 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
   const { data: bookers = [] } = useBookersQuery();
   const { currentData: shows = [] } = useShowRowsQuery(venueId);
   const venue = venues?.find(({ id }) => id === venueId);
-  if (!venue) return <MissingPage kind="venue" loading={isFetching} error={error} onRetry={refetch} />;
+  if (!venue)
+    return <MissingPage kind="venue" loading={isFetching} error={error} onRetry={refetch} />;
 
   const change = (fields: Partial<Venue>) => write((tx) => tx.patch('venue', [venueId], fields));
   return (
     <RecordPage key={venueId} kind="venue" id={venueId} name={venue.name}>
-      <LineField required label={t('name')} value={venue.name} testID="venue-name" onCommit={(name) => change({ name })} />
-      <LineField label={t('venue.city')} value={venue.city} testID="venue-city" onCommit={(city) => change({ city })} />
-      <NotesField owner={{ kind: 'venue', id: venueId }} stored={venue.notes} placeholder={t('venue.notesPlaceholder')} />
+      <LineField
+        required
+        label={t('name')}
+        value={venue.name}
+        testID="venue-name"
+        onCommit={(name) => change({ name })}
+      />
+      <LineField
+        label={t('venue.city')}
+        value={venue.city}
+        testID="venue-city"
+        onCommit={(city) => change({ city })}
+      />
+      <NotesField
+        owner={{ kind: 'venue', id: venueId }}
+        stored={venue.notes}
+        placeholder={t('venue.notesPlaceholder')}
+      />
       <TiesGroup
         kind="booker"
         options={bookers.map(({ id, name, contact, venueIds }) => ({

@@ -19,6 +19,12 @@ export function LineField({ value, required, onCommit, ...field }: LineFieldProp
     return { accepted: text };
   });
   return (
-    <Field maxLength={TITLE_MAX_CHARS} enterKeyHint="done" {...field} {...inputProps} error={error} />
+    <Field
+      maxLength={TITLE_MAX_CHARS}
+      enterKeyHint="done"
+      {...field}
+      {...inputProps}
+      error={error}
+    />
   );
 }

@@ -104,7 +104,13 @@ export function NamePicker({ kind, options, many, onClose, ...on }: NamePickerPr
         />
       ))}
       {name !== '' && (
-        <SettingsRow icon="add" label={t('addNamed', { name })} trailing={null} testID="name-add" onPress={add} />
+        <SettingsRow
+          icon="add"
+          label={t('addNamed', { name })}
+          trailing={null}
+          testID="name-add"
+          onPress={add}
+        />
       )}
       {name === '' && options.length === 0 && (
         <AppText tone="second" style={styles.empty}>

@@ -128,9 +128,15 @@ export function ShowForm({ show, venueName, isNew }: ShowFormProps) {
       {isNew && <Button label={t('common:done')} testID="show-done" onPress={navigation.goBack} />}
 
       {sheet === 'venue' && (
-        <VenuePicker venueId={show.venueId} onChange={(venueId) => change({ venueId })} onClose={close} />
+        <VenuePicker
+          venueId={show.venueId}
+          onChange={(venueId) => change({ venueId })}
+          onClose={close}
+        />
       )}
-      {sheet === 'set' && <SetChoiceSheet chosenId={show.setId} onChoose={chooseSet} onClose={close} />}
+      {sheet === 'set' && (
+        <SetChoiceSheet chosenId={show.setId} onChoose={chooseSet} onClose={close} />
+      )}
       {sheet === 'bits' && <AddBitSheet show={show} onClose={close} />}
     </RecordPage>
   );

@@ -22,9 +22,16 @@ export function ShowsOfBit({ bitId, onLeave }: ShowsOfBitProps) {
       shows={shows.map(({ id, date, versionNames, stars, ...names }) => ({
         id,
         label: showName(names),
-        detail: joined(dayText(date), ...versionNames.map((name) => name && t('bits.version', { name }))),
+        detail: joined(
+          dayText(date),
+          ...versionNames.map((name) => name && t('bits.version', { name })),
+        ),
         trailing:
-          versionNames.length > 0 ? <ShowStars stars={stars} /> : <Tag tone="neutral" label={t('bits.skipped')} />,
+          versionNames.length > 0 ? (
+            <ShowStars stars={stars} />
+          ) : (
+            <Tag tone="neutral" label={t('bits.skipped')} />
+          ),
       }))}
     />
   );

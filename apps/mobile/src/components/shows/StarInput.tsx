@@ -32,7 +32,11 @@ export function StarInput({ title, value, onChange, testID }: StarInputProps) {
               onPress={() => onChange(count)}
               style={styles.star}
             >
-              <Icon name={lit ? 'star' : 'star-outline'} size={28} tone={lit ? 'accent' : 'quiet'} />
+              <Icon
+                name={lit ? 'star' : 'star-outline'}
+                size={28}
+                tone={lit ? 'accent' : 'quiet'}
+              />
             </Press>
           );
         })}

@@ -27,7 +27,13 @@ export function TiesGroup({ kind, options, tie, onOpen }: TiesGroupProps) {
         {options
           .filter(({ chosen }) => chosen)
           .map(({ id, name, detail }) => (
-            <SettingsRow key={id} label={name} detail={detail} testID={`tied-${kind}`} onPress={() => onOpen(id)} />
+            <SettingsRow
+              key={id}
+              label={name}
+              detail={detail}
+              testID={`tied-${kind}`}
+              onPress={() => onOpen(id)}
+            />
           ))}
         <SettingsRow
           icon="link-outline"

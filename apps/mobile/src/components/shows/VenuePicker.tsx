@@ -16,7 +16,12 @@ export function VenuePicker({ venueId, onChange, onClose }: VenuePickerProps) {
   return (
     <NamePicker
       kind="venue"
-      options={venues.map(({ id, name, city }) => ({ id, name, detail: city, chosen: id === venueId }))}
+      options={venues.map(({ id, name, city }) => ({
+        id,
+        name,
+        detail: city,
+        chosen: id === venueId,
+      }))}
       onPick={({ id }) => onChange(id)}
       onAdd={async (name) => {
         const made = await write((tx) => createVenue(tx, name));

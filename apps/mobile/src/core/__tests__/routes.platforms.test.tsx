@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { performedOf } from '@notebook/domain/shows/snapshot';
 import { createBit } from '@/services/material/createBit';
+import { createBooker, createVenue } from '@/services/shows/venues';
 import { renderApp } from '@/test-utils/renderApp';
 import { testDevice } from '@/test-utils/testDevice';
 import { RouteScreen } from '../navigation/RouteScreen';
@@ -24,7 +26,10 @@ function fillNotebook(tx) {
     createdAt: tx.now,
     updatedAt: tx.now,
   });
-  return { bitId: bit.id, setId };
+  const venueId = createVenue(tx, 'The Cellar');
+  const snapshot = [performedOf({ id: 'told', title: 'Gate B', seconds: 2, writing: version })];
+  tx.put('show', { id: 'show', date: '2027-01-05', venueId, notes: '', snapshot, createdAt: 1 });
+  return { showId: 'show', venueId, bookerId: createBooker(tx, 'Booker'), bitId: bit.id, setId };
 }
 
 describe.each(['phone', 'tablet'])('on a %s', (size) => {

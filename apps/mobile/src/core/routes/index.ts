@@ -4,6 +4,7 @@ import { LIBRARY_ROUTES } from './library';
 import type { Route } from './route';
 import { SETS_ROUTES } from './sets';
 import { SETTINGS_ROUTES } from './settings';
+import { SHOWS_ROUTES } from './shows';
 
 export interface Tab {
   name: string;
@@ -23,6 +24,7 @@ const tab = (
 export const TABS = [
   tab('LibraryTab', 'book-outline', 'book', LIBRARY_ROUTES),
   tab('SetsTab', 'mic-outline', 'mic', SETS_ROUTES),
+  tab('ShowsTab', 'star-outline', 'star', SHOWS_ROUTES),
   tab('SettingsTab', 'settings-outline', 'settings', SETTINGS_ROUTES),
 ].flat();
 

@@ -9,7 +9,11 @@ export const SHOWS_ROUTES: Route[] = [
     screen: {
       load: () => import('@/components/screens/ShowsScreen').then((file) => file.ShowsScreen),
     },
-    nothingOpen: { icon: 'star-outline', title: 'shows:nothingOpen.title', body: 'shows:nothingOpen.body' },
+    nothingOpen: {
+      icon: 'star-outline',
+      title: 'shows:nothingOpen.title',
+      body: 'shows:nothingOpen.body',
+    },
   },
   {
     name: 'Show',

@@ -4,4 +4,5 @@ export { default as editor } from './editor.json';
 export { default as library } from './library.json';
 export { default as sets } from './sets.json';
 export { default as settings } from './settings.json';
+export { default as shows } from './shows.json';
 export { default as sync } from './sync.json';
