@@ -10,7 +10,13 @@ export interface Place {
   beforeId: string | null;
 }
 
-export const SET_FIELDS = ['name', 'targetSec', 'openerEntryId', 'closerEntryId'] as const;
+export const SET_FIELDS = [
+  'name',
+  'targetSec',
+  'openerEntryId',
+  'closerEntryId',
+  'venueId',
+] as const;
 
 /** Plain data, so one edit serves the screen at once and the stored record in its turn. */
 export type SetEdit =

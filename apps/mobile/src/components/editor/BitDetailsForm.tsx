@@ -3,6 +3,7 @@ import { BIT_STATUSES } from '@notebook/domain/records/bit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LabelEditor } from '@/components/library/LabelEditor';
+import { ShowsOfBit } from '@/components/shows/ShowsOfBit';
 import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
@@ -67,6 +68,7 @@ export function BitDetailsForm({ session, bit, ...links }: BitDetailsFormProps) 
         style={GROWS_WITH_TEXT}
       />
       <TrackRecordCard session={session} bit={bit} />
+      <ShowsOfBit bitId={session.bitId} onLeave={links.onLeave} />
       <BitLinks bitId={session.bitId} setupId={callbackToBitId} {...links} />
     </View>
   );

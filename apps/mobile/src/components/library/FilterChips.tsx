@@ -5,7 +5,6 @@ import { Chip } from '@/components/ui/Chip';
 import { ALL_BITS, type BitFilter } from '@/services/db/bitList';
 import type { CountedLabel } from '@/services/db/labelList';
 import { SPACE } from '@/theme';
-import { CountedChip } from './CountedChip';
 import { labelsForChips, toggled } from './filters';
 
 interface FilterChipsProps extends Omit<BitFilter, 'query'> {
@@ -41,10 +40,12 @@ export const FilterChips = memo(function FilterChips(props: FilterChipsProps) {
       {status && removable(t(`status.${status}`), { status: null })}
       {sort !== ALL_BITS.sort && removable(t(`sort.${sort}`), { sort: ALL_BITS.sort })}
       {shown.map((label) => (
-        <CountedChip
+        <Chip
           key={label.id}
           testID={`${testIDPrefix}-label`}
-          label={label}
+          label={label.name}
+          color={label.color}
+          count={label.count}
           selected={labelIds.includes(label.id)}
           onPress={() => onChange({ labelIds: toggled(labelIds, label.id) })}
         />

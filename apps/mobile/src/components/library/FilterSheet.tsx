@@ -7,7 +7,6 @@ import { Chip } from '@/components/ui/Chip';
 import { ALL_BITS, BIT_SORTS, type BitFilter } from '@/services/db/bitList';
 import type { CountedLabel } from '@/services/db/labelList';
 import { ChipGroup } from './ChipGroup';
-import { CountedChip } from './CountedChip';
 import { toggled } from './filters';
 
 interface FilterSheetProps {
@@ -64,9 +63,11 @@ export function FilterSheet({ filter, labels, onChange, onClose }: FilterSheetPr
       {labels.length > 0 && (
         <ChipGroup title={t('filter.labels')}>
           {labels.map((label) => (
-            <CountedChip
+            <Chip
               key={label.id}
-              label={label}
+              label={label.name}
+              color={label.color}
+              count={label.count}
               selected={filter.labelIds.includes(label.id)}
               onPress={() => onChange({ labelIds: toggled(filter.labelIds, label.id) })}
             />

@@ -15,7 +15,6 @@ import { useServices } from '@/hooks/useServices';
 import { ensureLabels } from '@/services/material/labels';
 import { useLabelsQuery } from '@/stores/libraryApi';
 import { ChipGroup } from './ChipGroup';
-import { CountedChip } from './CountedChip';
 import { LabelForm } from './LabelForm';
 
 /** All labels, and the form for the one that is picked. */
@@ -59,10 +58,12 @@ export function LabelsSheet({ onClose }: { onClose: () => void }) {
           <ChipGroup>
             {isNew && <Chip icon="add" label={t('labels.create', { name })} onPress={create} />}
             {suggestLabels(byName, name).map((label) => (
-              <CountedChip
+              <Chip
                 key={label.id}
                 testID="label-edit"
-                label={label}
+                label={label.name}
+                color={label.color}
+                count={label.count}
                 trailingIcon="chevron-forward"
                 onPress={() => setEditedId(label.id)}
               />

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/common/Sheet';
 import { BitBrowser } from '@/components/library/BitBrowser';
 import { BitListRow } from '@/components/library/BitListRow';
+import { DoneThereTag } from '@/components/shows/SetVenue';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -78,6 +79,7 @@ const Browser = memo(function Browser({ filter, onFilter, onAdd, controller }: B
           onPress={() => onAdd(row)}
         >
           <Presence bitId={row.id} as="tag" />
+          <DoneThereTag bitId={row.id} />
         </BitListRow>
       );
       if (!controller) return line;

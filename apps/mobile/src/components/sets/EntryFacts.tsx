@@ -2,6 +2,7 @@ import { lengthText } from '@notebook/domain/sets/paper';
 import { isBit } from '@notebook/domain/sets/timeline';
 import { StyleSheet, View } from 'react-native';
 import { TrackRecordText } from '@/components/common/TrackRecordText';
+import { DoneThereTag } from '@/components/shows/SetVenue';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/theme';
@@ -15,6 +16,7 @@ export function EntryFacts({ entry }: { entry: AnyEntry }) {
         {[lengthText(entry), versionText(entry)].filter(Boolean).join(' · ')}
       </AppText>
       {isBit(entry) && <TrackRecordText record={entry.bit.record} hideEmpty />}
+      {isBit(entry) && <DoneThereTag bitId={entry.bitId} />}
       {notesOf(entry).map((note) => (
         <Tag key={note.label} {...note} />
       ))}

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
+import { SetVenueContext, SetVenueNotice, useVenueHistory } from '@/components/shows/SetVenue';
+import { VenuePicker } from '@/components/shows/VenuePicker';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -30,7 +32,7 @@ import { useUndoKeys } from './useUndoKeys';
 const LIT_MS = 1_200;
 
 type OpenSheet =
-  | { name: 'picker' | 'fit' | 'menu' }
+  | { name: 'picker' | 'fit' | 'menu' | 'venue' }
   | { name: 'entry'; entryId: string }
   | { name: 'slot'; entryId?: string };
 
@@ -71,6 +73,7 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
   }, [litId]);
   useEffect(() => navigation.setOptions({ title: set.name }), [navigation, set.name]);
 
+  const venue = useVenueHistory(set.venueId);
   const actions = useSetActions(set.id, reveal);
   useUndoKeys(actions.retrace);
   const openEntry = useCallback((entryId: string) => setSheet({ name: 'entry', entryId }), []);
@@ -82,134 +85,146 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
     .find(({ id }) => sheet?.name === 'slot' && id === sheet.entryId);
 
   return (
-    <Screen ground="list">
-      <View ref={(view) => controller.attachStage(view)} collapsable={false} style={styles.stage}>
-        <View style={styles.set}>
-          <PushedHeader title={set.name}>
-            <IconButton
-              icon="arrow-undo"
-              label={t('editor.undo')}
-              disabled={!canUndo}
-              testID="set-undo"
-              onPress={() => actions.retrace('undo')}
+    <SetVenueContext value={venue}>
+      <Screen ground="list">
+        <View ref={(view) => controller.attachStage(view)} collapsable={false} style={styles.stage}>
+          <View style={styles.set}>
+            <PushedHeader title={set.name}>
+              <IconButton
+                icon="arrow-undo"
+                label={t('editor.undo')}
+                disabled={!canUndo}
+                testID="set-undo"
+                onPress={() => actions.retrace('undo')}
+              />
+              <IconButton
+                icon="arrow-redo"
+                label={t('editor.redo')}
+                disabled={!canRedo}
+                testID="set-redo"
+                onPress={() => actions.retrace('redo')}
+              />
+              <IconButton
+                icon="ellipsis-horizontal"
+                variant="chip"
+                label={t('editor.options')}
+                testID="set-menu"
+                onPress={() => setSheet({ name: 'menu' })}
+              />
+            </PushedHeader>
+            <SetSummary
+              timeline={preview}
+              closerStartBySec={timeline.closerStartBySec}
+              onTarget={actions.setTarget}
             />
-            <IconButton
-              icon="arrow-redo"
-              label={t('editor.redo')}
-              disabled={!canRedo}
-              testID="set-redo"
-              onPress={() => actions.retrace('redo')}
-            />
-            <IconButton
-              icon="ellipsis-horizontal"
-              variant="chip"
-              label={t('editor.options')}
-              testID="set-menu"
-              onPress={() => setSheet({ name: 'menu' })}
-            />
-          </PushedHeader>
-          <SetSummary
-            timeline={preview}
-            closerStartBySec={timeline.closerStartBySec}
-            onTarget={actions.setTarget}
-          />
-          {failure !== null && (
-            <Notice
-              tone="bad"
-              message={t('editor.saveFailed', { cause: failureCause(failure) })}
-              testID="set-unsaved"
-              style={styles.notice}
-            />
-          )}
-          <EntryList
-            {...{ timeline, preview, drag, litId, actions, controller }}
-            onOpen={openEntry}
-            onAddSlot={() => setSheet({ name: 'slot' })}
-            notices={
-              otherActiveCount > 0 &&
-              !versionsNoted && (
-                <Notice
-                  tone="neutral"
-                  message={t('editor.otherActive', { count: otherActiveCount })}
-                  action={{
-                    label: t('editor.switchAll'),
-                    testID: 'set-switch-all',
-                    onPress: actions.switchAll,
-                  }}
-                  onDismiss={() => setVersionsNoted(true)}
-                  style={styles.notice}
-                />
-              )
-            }
-          />
-          <View style={styles.footer}>
-            <Button
-              variant="neutral"
-              icon="timer-outline"
-              label={t('fit.title')}
-              // It works from the stored set, which is behind the screen until a save succeeds.
-              disabled={failure !== null}
-              testID="set-fit"
-              onPress={() => setSheet({ name: 'fit' })}
-              style={!wide && styles.grows}
-            />
-            {!wide && (
-              <Button
-                icon="add"
-                label={t('editor.add')}
-                testID="set-add"
-                onPress={() => setSheet({ name: 'picker' })}
-                style={styles.grows}
+            {failure !== null && (
+              <Notice
+                tone="bad"
+                message={t('editor.saveFailed', { cause: failureCause(failure) })}
+                testID="set-unsaved"
+                style={styles.notice}
               />
             )}
+            <EntryList
+              {...{ timeline, preview, drag, litId, actions, controller }}
+              onOpen={openEntry}
+              onAddSlot={() => setSheet({ name: 'slot' })}
+              notices={
+                <>
+                  <SetVenueNotice
+                    timeline={timeline}
+                    onChange={() => setSheet({ name: 'venue' })}
+                    style={styles.notice}
+                  />
+                  {otherActiveCount > 0 && !versionsNoted && (
+                    <Notice
+                      tone="neutral"
+                      message={t('editor.otherActive', { count: otherActiveCount })}
+                      action={{
+                        label: t('editor.switchAll'),
+                        testID: 'set-switch-all',
+                        onPress: actions.switchAll,
+                      }}
+                      onDismiss={() => setVersionsNoted(true)}
+                      style={styles.notice}
+                    />
+                  )}
+                </>
+              }
+            />
+            <View style={styles.footer}>
+              <Button
+                variant="neutral"
+                icon="timer-outline"
+                label={t('fit.title')}
+                // It works from the stored set, which is behind the screen until a save succeeds.
+                disabled={failure !== null}
+                testID="set-fit"
+                onPress={() => setSheet({ name: 'fit' })}
+                style={!wide && styles.grows}
+              />
+              {!wide && (
+                <Button
+                  icon="add"
+                  label={t('editor.add')}
+                  testID="set-add"
+                  onPress={() => setSheet({ name: 'picker' })}
+                  style={styles.grows}
+                />
+              )}
+            </View>
           </View>
+          {wide && (
+            <View style={styles.picker}>
+              {pickerDue && <BitPicker {...picker} controller={controller} />}
+            </View>
+          )}
+          {drag && <DragGhost label={drag.cargo.label} controller={controller} />}
         </View>
-        {wide && (
-          <View style={styles.picker}>
-            {pickerDue && <BitPicker {...picker} controller={controller} />}
-          </View>
-        )}
-        {drag && <DragGhost label={drag.cargo.label} controller={controller} />}
-      </View>
 
-      {sheet?.name === 'picker' && !wide && <PickerSheet {...picker} onClose={close} />}
-      {sheet?.name === 'fit' && (
-        <FitSheet
-          setId={set.id}
-          targetSec={set.targetSec}
-          filter={filter}
-          onApply={actions.applyFit}
+        {sheet?.name === 'picker' && !wide && <PickerSheet {...picker} onClose={close} />}
+        {sheet?.name === 'fit' && (
+          <FitSheet
+            setId={set.id}
+            targetSec={set.targetSec}
+            filter={filter}
+            onApply={actions.applyFit}
+            onClose={close}
+          />
+        )}
+        {sheet?.name === 'entry' && (
+          <EntrySheet
+            entryId={sheet.entryId}
+            timeline={timeline}
+            actions={actions}
+            onEditSlot={() => setSheet({ ...sheet, name: 'slot' })}
+            onClose={close}
+          />
+        )}
+        {sheet?.name === 'slot' && (
+          <SlotSheet
+            slot={slot}
+            onSave={(name, seconds) =>
+              slot ? actions.editSlot({ ...slot, name, seconds }) : actions.addSlot(name, seconds)
+            }
+            onClose={close}
+          />
+        )}
+        {sheet?.name === 'venue' && (
+          <VenuePicker venueId={set.venueId} onChange={actions.setVenue} onClose={close} />
+        )}
+        <SetMenu
+          set={set}
+          open={sheet?.name === 'menu'}
           onClose={close}
+          onRename={actions.rename}
+          onChooseVenue={() => setSheet({ name: 'venue' })}
+          onDuplicated={(setId) => navigation.navigate('Set', { setId })}
+          onDeleted={navigation.goBack}
+          onSwitchAll={otherActiveCount > 0 ? actions.switchAll : undefined}
         />
-      )}
-      {sheet?.name === 'entry' && (
-        <EntrySheet
-          entryId={sheet.entryId}
-          timeline={timeline}
-          actions={actions}
-          onEditSlot={() => setSheet({ ...sheet, name: 'slot' })}
-          onClose={close}
-        />
-      )}
-      {sheet?.name === 'slot' && (
-        <SlotSheet
-          slot={slot}
-          onSave={(name, seconds) =>
-            slot ? actions.editSlot({ ...slot, name, seconds }) : actions.addSlot(name, seconds)
-          }
-          onClose={close}
-        />
-      )}
-      <SetMenu
-        set={set}
-        open={sheet?.name === 'menu'}
-        onClose={close}
-        onRename={actions.rename}
-        onDuplicated={(setId) => navigation.navigate('Set', { setId })}
-        onDeleted={navigation.goBack}
-        onSwitchAll={otherActiveCount > 0 ? actions.switchAll : undefined}
-      />
-    </Screen>
+      </Screen>
+    </SetVenueContext>
   );
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { PromptSheet } from '@/components/common/PromptSheet';
+import { useLogShow } from '@/components/shows/useLogShow';
 import { useSetCommands } from './useSetCommands';
 
 interface SetMenuProps {
@@ -12,13 +13,15 @@ interface SetMenuProps {
   onRename: (name: string) => unknown;
   onDuplicated?: (setId: string) => void;
   onDeleted?: () => void;
+  onChooseVenue?: () => void;
   /** Given while some entry is not on its bit's active version. */
   onSwitchAll?: () => void;
 }
 
 export function SetMenu({ set, open, onClose, onRename, onSwitchAll, ...then }: SetMenuProps) {
-  const { t } = useTranslation('sets');
+  const { t } = useTranslation(['sets', 'shows']);
   const commands = useSetCommands(set);
+  const logShow = useLogShow();
   const [renaming, setRenaming] = useState(false);
   return (
     <>
@@ -38,6 +41,19 @@ export function SetMenu({ set, open, onClose, onRename, onSwitchAll, ...then }: 
             icon: 'duplicate-outline',
             testID: 'set-duplicate',
             onPress: () => commands.duplicate().then((id) => id && then.onDuplicated?.(id)),
+          },
+          then.onChooseVenue && {
+            label: t('shows:setVenue.menu'),
+            detail: t('shows:setVenue.menuDetail'),
+            icon: 'location-outline',
+            testID: 'set-venue',
+            onPress: then.onChooseVenue,
+          },
+          {
+            label: t('shows:show.new'),
+            icon: 'star-outline',
+            testID: 'set-log-show',
+            onPress: () => logShow(set.id),
           },
           onSwitchAll && {
             label: t('menu.switchAll'),

@@ -75,6 +75,8 @@ export function useSetActions(setId: string, reveal: (entryId: string) => void) 
 
     return {
       rename: (name: string) => void change(() => [{ type: 'change', fields: { name } }]),
+      setVenue: (venueId: string | null) =>
+        void change(() => [{ type: 'change', fields: { venueId } }]),
       setTarget: (targetSec: number) =>
         say(change(() => [{ type: 'change', fields: { targetSec } }])),
       addBit: (row: BitRow, place?: Place) =>

@@ -1,3 +1,4 @@
+import { noonOf } from '@notebook/domain/time/day';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -18,7 +19,8 @@ export function TrashRow({ kind, id }: TrashKey) {
   const { currentData: item, error } = useTrashItemQuery({ kind, id });
   if (!item && !error) return <Skeleton rows={1} />;
 
-  const name = item?.name || t(`trash.untitled.${kind}`);
+  const title = item?.name || t(`trash.untitled.${kind}`);
+  const name = item?.day ? `${title} · ${dateText(noonOf(item.day))}` : title;
   const figures = [t(`trash.kind.${kind}`), item && dateText(item.deletedAt)];
   const preview = error ? failureCause(error) : item?.preview;
 

@@ -35,7 +35,8 @@ export function Chip({
       role={role}
       aria-checked={role === 'checkbox' || role === 'radio' ? !!selected : undefined}
       aria-selected={role === 'tab' ? !!selected : undefined}
-      aria-label={count === undefined ? label : `${label} ${count}`}
+      // With a count it is named by its content, so that the spoken name is the visible text.
+      aria-label={count === undefined ? label : undefined}
       {...rest}
       outerStyle={[styles.target, outerStyle]}
       style={[styles.chip, selected && styles.selected, rest.disabled && styles.disabled]}

@@ -10,7 +10,14 @@ import type { Transaction } from './transaction';
 /** Records read and destroyed together, so that emptying a large Trash needs little memory. */
 const BATCH_SIZE = 500;
 
-export const TRASH_KINDS = ['bit', 'version', 'set'] as const satisfies Kind[];
+export const TRASH_KINDS = [
+  'bit',
+  'version',
+  'set',
+  'show',
+  'venue',
+  'booker',
+] as const satisfies Kind[];
 export type TrashKind = (typeof TRASH_KINDS)[number];
 
 export interface TrashKey {
@@ -23,6 +30,8 @@ export interface TrashItem {
   preview?: string;
   /** The name of what it belongs to. */
   partOf?: string;
+  /** When it took place, as "2027-03-04". */
+  day?: string;
   deletedAt: number;
 }
 
@@ -49,6 +58,14 @@ const RULES: { [K in TrashKind]: TrashRule<K> } = {
     parent: (version) => ({ kind: 'bit', id: version.bitId }),
   },
   set: { describe: async (_db, { name }) => ({ name }) },
+  show: {
+    async describe(db, { venueId, setName, date, notes }) {
+      const venue = venueId === null ? undefined : await db.get('venue', venueId);
+      return { name: venue?.name ?? setName, day: date, preview: openingLine(notes) };
+    },
+  },
+  venue: { describe: async (_db, { name, city }) => ({ name, preview: city }) },
+  booker: { describe: async (_db, { name, contact }) => ({ name, preview: contact }) },
 };
 
 /** Everything in Trash, the latest deletion first. */
