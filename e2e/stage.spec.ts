@@ -36,7 +36,8 @@ async function openSet(page: Page) {
   await page.getByRole('tab', { name: 'Sets' }).click();
   await byId(page, 'set-new').click();
   await byId(page, 'set-add').click();
-  for (const hasText of Object.keys(BITS)) await byId(page, 'picker-row').filter({ hasText }).click();
+  for (const hasText of Object.keys(BITS))
+    await byId(page, 'picker-row').filter({ hasText }).click();
   await byId(page, 'picker-done').click();
   await expect(byId(page, 'picker-done')).toBeHidden();
 }
@@ -100,40 +101,44 @@ test('a show cues at 4:00 and 5:00, and only End ends it', { tag: '@phone' }, as
   await expect(byId(page, 'live-show')).toBeHidden();
 });
 
-test('a show outlives a sleep, a reload and a clock set back', { tag: '@desktop' }, async ({ page }) => {
-  const bursts = await watchBursts(page);
-  await page.clock.install();
-  await page.goto('/settings');
-  await page.getByRole('button', { name: 'Remove cue: 5:00 left' }).click();
-  await byId(page, 'cue-input').fill('4m');
-  await byId(page, 'cue-add').click();
-  await page.getByRole('tab', { name: 'Sets' }).click();
-  await byId(page, 'sets-live').click();
-  await byId(page, 'live-target').fill('soon');
-  await byId(page, 'live-start').click();
-  await expect(page.getByRole('alert')).toContainText('not a length');
-  await byId(page, 'live-target').fill('10');
-  await expect(byId(page, 'live-cues')).toHaveText('Cues: 4:00 left · 1:00 left · Time is up');
-  await stopClock(page);
-  await byId(page, 'live-start').click();
-  await expect(byId(page, 'live-show')).toBeVisible();
+test(
+  'a show outlives a sleep, a reload and a clock set back',
+  { tag: '@desktop' },
+  async ({ page }) => {
+    const bursts = await watchBursts(page);
+    await page.clock.install();
+    await page.goto('/settings');
+    await page.getByRole('button', { name: 'Remove cue: 5:00 left' }).click();
+    await byId(page, 'cue-input').fill('4m');
+    await byId(page, 'cue-add').click();
+    await page.getByRole('tab', { name: 'Sets' }).click();
+    await byId(page, 'sets-live').click();
+    await byId(page, 'live-target').fill('soon');
+    await byId(page, 'live-start').click();
+    await expect(page.getByRole('alert')).toContainText('not a length');
+    await byId(page, 'live-target').fill('10');
+    await expect(byId(page, 'live-cues')).toHaveText('Cues: 4:00 left · 1:00 left · Time is up');
+    await stopClock(page);
+    await byId(page, 'live-start').click();
+    await expect(byId(page, 'live-show')).toBeVisible();
 
-  await moveWallClock(page, -HOUR_MS);
-  await page.clock.runFor(10_000);
-  await expectElapsed(page, '0:10');
+    await moveWallClock(page, -HOUR_MS);
+    await page.clock.runFor(10_000);
+    await expectElapsed(page, '0:10');
 
-  // Asleep, only the wall clock moves.
-  await setVisibility(page, 'hidden');
-  await moveWallClock(page, 530_000);
-  await setVisibility(page, 'visible');
-  await expectElapsed(page, '9:00');
-  await expect(byId(page, 'live-cue')).toHaveText('1:00 left');
+    // Asleep, only the wall clock moves.
+    await setVisibility(page, 'hidden');
+    await moveWallClock(page, 530_000);
+    await setVisibility(page, 'visible');
+    await expectElapsed(page, '9:00');
+    await expect(byId(page, 'live-cue')).toHaveText('1:00 left');
 
-  await page.clock.resume();
-  await page.goto('/settings');
-  await expectElapsed(page, /^9:[0-4]\d$/);
-  expect(bursts).toHaveLength(1);
-  await byId(page, 'live-end').click();
-  await byId(page, 'confirm-accept').click();
-  await expect(page).toHaveURL(/\/shows\/.+/);
-});
+    await page.clock.resume();
+    await page.goto('/settings');
+    await expectElapsed(page, /^9:[0-4]\d$/);
+    expect(bursts).toHaveLength(1);
+    await byId(page, 'live-end').click();
+    await byId(page, 'confirm-accept').click();
+    await expect(page).toHaveURL(/\/shows\/.+/);
+  },
+);

@@ -18,6 +18,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     entitlements: {
+      // Show cues get through Do Not Disturb.
+      'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.developer.icloud-container-identifiers': [`iCloud.${APP_ID}`],
       'com.apple.developer.icloud-services': ['CloudKit'],
     },

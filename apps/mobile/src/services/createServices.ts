@@ -6,6 +6,8 @@ import { createDraftStore, type DraftStorage } from './drafts/draftStore';
 import type { MediaStore } from './media/mediaStore';
 import { recoverNotes } from './drafts/notesDraft';
 import type { Services } from './services';
+import { readClocks } from './stage/readClocks';
+import { createStage } from './stage/stage';
 import { createSyncRunner } from './sync/runner';
 
 export async function createServices(
@@ -18,6 +20,7 @@ export async function createServices(
   const drafts = createDraftStore(draftStorage);
   const autosave = await startAutosave(notebook, drafts);
   await recoverNotes({ notebook, drafts });
+  const stage = createStage(drafts, () => readClocks(environment.now));
   async function erase() {
     void autosave.flush();
     await notebook.erase();
@@ -35,6 +38,7 @@ export async function createServices(
     media,
     drafts,
     autosave,
+    stage,
     notebook: { ...notebook, erase, close },
   };
   return { ...services, sync: createSyncRunner(services) };

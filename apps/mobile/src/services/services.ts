@@ -4,6 +4,7 @@ import type { Environment } from './db/transaction';
 import type { Autosave } from './drafts/autosave';
 import type { DraftStore } from './drafts/draftStore';
 import type { MediaStore } from './media/mediaStore';
+import type { Stage } from './stage/stage';
 import type { SyncRunner } from './sync/runner';
 
 /** All that the store is given. A test makes a second device by making a second one of these. */
@@ -12,6 +13,7 @@ export interface Services extends Environment {
   media: MediaStore;
   drafts: DraftStore;
   autosave: Autosave;
+  stage: Stage;
   /** The platform's cloud adapters, which stay off the launch path. */
   loadCloud(): Promise<Cloud>;
   sync: SyncRunner;

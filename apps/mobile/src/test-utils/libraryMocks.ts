@@ -57,3 +57,5 @@ configure({ asyncUtilTimeout: 10_000 });
 // Jest runs no web view. `bodyPage.ts` speaks for the page that it would hold.
 jest.mock('@expo/dom-webview', () => ({ WebView: () => null }));
 jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'www.bundle' }));
+
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));

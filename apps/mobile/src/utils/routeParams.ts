@@ -10,6 +10,9 @@ export type RouteParams = {
   Show: { showId: string; isNew?: boolean };
   Venue: { venueId: string };
   Booker: { bookerId: string };
+  Live: { setId?: string } | undefined;
+  Practice: { setId: string } | { bitId: string; versionId: string };
+  PracticeResult: { runId: string };
   Settings: undefined;
   Trash: undefined;
 };

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { bitSchema } from './bit';
 import { labelSchema } from './label';
 import { paceSchema } from './pace';
+import { practiceRunSchema } from './practiceRun';
 import { setListSchema } from './setList';
 import { showSchema } from './show';
 import { bookerSchema, venueSchema } from './venue';
@@ -16,6 +17,7 @@ const SCHEMAS = {
   venue: venueSchema,
   booker: bookerSchema,
   show: showSchema,
+  practice: practiceRunSchema,
 };
 
 export type Kind = keyof typeof SCHEMAS;
@@ -31,6 +33,7 @@ const REFERENCES: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
     [...set.entries, ...set.bench].flatMap((entry) =>
       entry.type === 'bit' ? [entry.bitId, entry.versionId] : [],
     ),
+  practice: (run) => [run.setId, run.bitId, ...run.recordingIds],
   booker: (booker) => booker.venueIds,
   show: (show) => [...show.snapshot.map(({ bitId }) => bitId), show.venueId, ...show.recordingIds],
 };

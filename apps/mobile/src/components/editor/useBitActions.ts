@@ -13,7 +13,7 @@ export interface BitAction {
 
 /** What can be done with the whole bit, in the order that the header shows it. */
 export function useBitActions(session: BitSession, onAddToSet: () => void): BitAction[] {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'stage']);
   const navigation = useNavigation();
   const deleteBits = useDeleteBits();
 
@@ -25,7 +25,20 @@ export function useBitActions(session: BitSession, onAddToSet: () => void): BitA
     navigation.goBack();
   }
 
+  async function practise() {
+    await session.settle();
+    const bit = session.state();
+    if (bit.phase !== 'open') return;
+    navigation.navigate('Practice', { bitId: session.bitId, versionId: bit.shown.id });
+  }
+
   return [
+    {
+      label: t('stage:practice.title'),
+      icon: 'stopwatch-outline',
+      testID: 'bit-practice',
+      onPress: practise,
+    },
     {
       label: t('details.addToSet'),
       icon: 'list-outline',

@@ -10,6 +10,7 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { SetCard } from '@/components/sets/SetCard';
 import { SetMenu } from '@/components/sets/SetMenu';
 import { createNumberedSet, setsMatching } from '@/components/sets/setRows';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -22,7 +23,7 @@ import { setsApi, useSetRowsQuery } from '@/stores/setsApi';
 import { SPACE } from '@/theme';
 
 export function SetsScreen() {
-  const { t } = useTranslation('sets');
+  const { t } = useTranslation(['sets', 'stage']);
   const navigation = useNavigation();
   const { notebook } = useServices();
   const attempt = useAttempt();
@@ -92,6 +93,14 @@ export function SetsScreen() {
         title={t('title')}
         subtitle={rows?.length ? t('list.count', { count: matching?.length ?? 0 }) : undefined}
       >
+        <Button
+          variant="quiet"
+          icon="mic-outline"
+          label={t('stage:live.open')}
+          aria-label={t('stage:live.openWithoutSet')}
+          testID="sets-live"
+          onPress={() => navigation.navigate('Live')}
+        />
         <IconButton
           icon="add"
           variant="outlined"

@@ -5,9 +5,10 @@ import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { DeviceSection } from '@/components/settings/DeviceSection';
 import { NotebookSection } from '@/components/settings/NotebookSection';
 import { SyncSection } from '@/components/sync/SyncSection';
+import { CueSection } from '@/components/stage/CueSection';
 
 /** In the order shown. */
-const SECTIONS = [NotebookSection, AppearanceSection, SyncSection, DeviceSection];
+const SECTIONS = [NotebookSection, CueSection, AppearanceSection, SyncSection, DeviceSection];
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
 import { SetVenueContext, SetVenueNotice, useVenueHistory } from '@/components/shows/SetVenue';
 import { VenuePicker } from '@/components/shows/VenuePicker';
+import { StageButtons } from '@/components/stage/StageButtons';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -172,6 +173,11 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
                   style={styles.grows}
                 />
               )}
+              <StageButtons
+                setId={set.id}
+                unsaved={failure !== null}
+                style={!wide && styles.grows}
+              />
             </View>
           </View>
           {wide && (

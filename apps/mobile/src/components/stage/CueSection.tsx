@@ -57,7 +57,13 @@ export function CueSection() {
           }}
           onSubmitEditing={add}
         />
-        <Button variant="neutral" icon="add" label={t('settings.add')} testID="cue-add" onPress={add} />
+        <Button
+          variant="neutral"
+          icon="add"
+          label={t('settings.add')}
+          testID="cue-add"
+          onPress={add}
+        />
       </View>
     </SettingsGroup>
   );

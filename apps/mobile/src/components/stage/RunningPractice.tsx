@@ -66,7 +66,9 @@ export function RunningPractice({ session, ending, onEnd }: RunningPracticeProps
   }
 
   const status = [
-    isSet ? t('practice.place', { place: progress.index + 1, count: steps.length }) : t('practice.title'),
+    isSet
+      ? t('practice.place', { place: progress.index + 1, count: steps.length })
+      : t('practice.title'),
     clock.paused && t('practice.paused'),
   ];
   return (

@@ -19,7 +19,12 @@ function BigClock({ caption, sizePt, tone, captionTone, testID, children }: BigC
   return (
     // A timer is read when asked for, not as it changes.
     <View accessible role="timer" style={styles.clock}>
-      <AppText variant="eyebrow" tone={captionTone} maxFontSizeMultiplier={1.2} style={styles.caption}>
+      <AppText
+        variant="eyebrow"
+        tone={captionTone}
+        maxFontSizeMultiplier={1.2}
+        style={styles.caption}
+      >
         {caption}
       </AppText>
       <AppText

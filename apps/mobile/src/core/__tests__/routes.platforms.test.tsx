@@ -29,7 +29,25 @@ function fillNotebook(tx) {
   const venueId = createVenue(tx, 'The Cellar');
   const snapshot = [performedOf({ id: 'told', title: 'Gate B', seconds: 2, writing: version })];
   tx.put('show', { id: 'show', date: '2027-01-05', venueId, notes: '', snapshot, createdAt: 1 });
-  return { showId: 'show', venueId, bookerId: createBooker(tx, 'Booker'), bitId: bit.id, setId };
+  const step = { bitId: bit.id, versionId: version.id, title: 'Gate B', plannedSec: 60 };
+  tx.put('practice', {
+    id: 'run',
+    setId,
+    bitId: null,
+    title: 'Tight five',
+    targetSec: 300,
+    startedAt: tx.now,
+    segments: [{ ...step, actualSec: 70, interrupted: false }],
+    recordingIds: [],
+  });
+  return {
+    runId: 'run',
+    showId: 'show',
+    venueId,
+    bookerId: createBooker(tx, 'Booker'),
+    bitId: bit.id,
+    setId,
+  };
 }
 
 describe.each(['phone', 'tablet'])('on a %s', (size) => {

@@ -12,6 +12,7 @@ import { ALL_ROUTES, FULL_SCREEN_ROUTES, SHARED_ROUTES, TABS } from '../routes';
 import { linking, TABS_ROUTE } from './links';
 import { routeAcrossTabs } from './routers';
 import { loadScreen, RouteScreen } from './RouteScreen';
+import { StageCover } from './StageCover';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 
@@ -92,17 +93,19 @@ export function Navigation() {
         formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
       }}
     >
-      <Root.Navigator screenOptions={{ headerShown: false }}>
-        <Root.Screen name={TABS_ROUTE} component={AllTabs} />
-        {FULL_SCREEN_ROUTES.map(({ name, title }) => (
-          <Root.Screen
-            key={name}
-            name={name}
-            component={RouteScreen}
-            options={{ title: t(title) }}
-          />
-        ))}
-      </Root.Navigator>
+      <StageCover>
+        <Root.Navigator screenOptions={{ headerShown: false }}>
+          <Root.Screen name={TABS_ROUTE} component={AllTabs} />
+          {FULL_SCREEN_ROUTES.map(({ name, title }) => (
+            <Root.Screen
+              key={name}
+              name={name}
+              component={RouteScreen}
+              options={{ title: t(title) }}
+            />
+          ))}
+        </Root.Navigator>
+      </StageCover>
     </NavigationContainer>
   );
 }

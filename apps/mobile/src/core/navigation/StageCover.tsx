@@ -15,7 +15,7 @@ export function StageCover({ children }: { children: ReactNode }) {
   const running = useRunningKind() !== null;
 
   const open: RunningStageProps['onEnded'] = (screen) => {
-    const overTabs = navigation.getRootState().index > 0;
+    const overTabs = navigation.getRootState()?.index !== 0;
     navigation.dispatch(
       overTabs ? actionToOpen(screen) : CommonActions.navigate(screen.name, screen.params),
     );

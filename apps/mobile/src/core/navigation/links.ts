@@ -53,22 +53,26 @@ export function pathForState(state: Parameters<typeof getPathFromState>[0]): str
   );
 }
 
+/** Opens a screen from outside the navigators, and leaves the other tabs as they are. */
+export function actionToOpen(screen: { name: string; params?: object }) {
+  const tab = homeTabOf(screen.name);
+  return tab
+    ? CommonActions.navigate(
+        TABS_ROUTE,
+        { screen: tab.name, params: paramsToOpenInTab(screen) },
+        { pop: true },
+      )
+    : CommonActions.navigate(screen.name, screen.params);
+}
+
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [`${Constants.expoConfig?.scheme}://`],
   getStateFromPath: stateForPath,
   getPathFromState: pathForState,
-  // A link that arrives while the app runs opens its screen and leaves the other tabs as they are.
+  // For a link that arrives while the app runs.
   getActionFromState(state) {
     const screen = findFocusedRoute(state);
     if (!screen) return undefined;
-    const tab = homeTabOf(screen.name);
-    const action = tab
-      ? CommonActions.navigate(
-          TABS_ROUTE,
-          { screen: tab.name, params: paramsToOpenInTab(screen) },
-          { pop: true },
-        )
-      : CommonActions.navigate(screen.name, screen.params);
-    return action as ReturnType<NonNullable<typeof linking.getActionFromState>>;
+    return actionToOpen(screen) as ReturnType<NonNullable<typeof linking.getActionFromState>>;
   },
 };

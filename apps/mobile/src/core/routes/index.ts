@@ -5,6 +5,7 @@ import type { Route } from './route';
 import { SETS_ROUTES } from './sets';
 import { SETTINGS_ROUTES } from './settings';
 import { SHOWS_ROUTES } from './shows';
+import { LIVE_ROUTE, PRACTICE_ROUTES } from './stage';
 
 export interface Tab {
   name: string;
@@ -29,10 +30,10 @@ export const TABS = [
 ].flat();
 
 /** In every tab's stack. A link opens them in the first tab. */
-export const SHARED_ROUTES: Route[] = [...EDITOR_ROUTES];
+export const SHARED_ROUTES: Route[] = [...EDITOR_ROUTES, ...PRACTICE_ROUTES];
 
 /** Above the tabs, with the whole window to themselves. */
-export const FULL_SCREEN_ROUTES: Route[] = [];
+export const FULL_SCREEN_ROUTES: Route[] = [LIVE_ROUTE];
 
 export const ALL_ROUTES = [
   ...TABS.flatMap(({ routes }) => routes),

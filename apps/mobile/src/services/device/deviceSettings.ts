@@ -1,3 +1,5 @@
+import { count } from '@notebook/domain/records/fields';
+import { DEFAULT_CUE_SEC } from '@notebook/domain/stage/showPlan';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { ACCENTS, BIT_FONTS } from '@/theme';
@@ -12,6 +14,8 @@ const schema = v.object({
   accent: v.fallback(v.picklist(ACCENTS), 'gold'),
   bitFont: v.fallback(v.picklist(BIT_FONTS), 'serif'),
   haptics: v.fallback(v.boolean(), true),
+  /** Seconds remaining. */
+  cueSec: v.fallback(v.array(count), DEFAULT_CUE_SEC),
 });
 
 export type DeviceSettings = v.InferOutput<typeof schema>;

@@ -50,7 +50,11 @@ async function openSet() {
       ([title, targetSec]) => createBit(tx, { title }, { body: `A word on ${title}.`, targetSec }),
     );
     const { id } = createSet(tx, { name: 'Tuesday' });
-    await addBitsToSet(tx, id, bits.map(({ bit }) => bit.id));
+    await addBitsToSet(
+      tx,
+      id,
+      bits.map(({ bit }) => bit.id),
+    );
     return { bits, setId: id };
   });
   return { ...made, app: await renderApp({ device, url: `/sets/${made.setId}` }) };

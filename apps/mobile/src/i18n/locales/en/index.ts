@@ -6,3 +6,4 @@ export { default as sets } from './sets.json';
 export { default as settings } from './settings.json';
 export { default as shows } from './shows.json';
 export { default as sync } from './sync.json';
+export { default as stage } from './stage.json';
