@@ -3,6 +3,7 @@ import { bitSchema } from './bit';
 import { labelSchema } from './label';
 import { paceSchema } from './pace';
 import { practiceRunSchema } from './practiceRun';
+import { recordingSchema } from './recording';
 import { setListSchema } from './setList';
 import { showSchema } from './show';
 import { bookerSchema, venueSchema } from './venue';
@@ -17,6 +18,7 @@ const SCHEMAS = {
   venue: venueSchema,
   booker: bookerSchema,
   show: showSchema,
+  recording: recordingSchema,
   practice: practiceRunSchema,
 };
 
@@ -34,6 +36,7 @@ const REFERENCES: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
       entry.type === 'bit' ? [entry.bitId, entry.versionId] : [],
     ),
   practice: (run) => [run.setId, run.bitId, ...run.recordingIds],
+  recording: (recording) => [recording.bitId],
   booker: (booker) => booker.venueIds,
   show: (show) => [...show.snapshot.map(({ bitId }) => bitId), show.venueId, ...show.recordingIds],
 };
@@ -43,7 +46,9 @@ export function referencesOf<K extends Kind>(kind: K, record: Fields[K]): string
 }
 
 /** The files that each kind owns. They travel with the record, and go when it is destroyed. */
-const MEDIA: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {};
+const MEDIA: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
+  recording: (recording) => [recording.file],
+};
 
 export function mediaOf<K extends Kind>(kind: K, record: Fields[K]): string[] {
   return (MEDIA[kind]?.(record) ?? []).filter((name) => name !== null);
