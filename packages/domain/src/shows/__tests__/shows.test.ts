@@ -5,7 +5,13 @@ import { holdsWords, isSameName } from '../names';
 import { mergeNotes } from '../notes';
 import { performedOf } from '../snapshot';
 
-const told = (bitId, more = {}) => ({ bitId, versionId: null, stars: null, alternates: [], ...more });
+const told = (bitId, more = {}) => ({
+  bitId,
+  versionId: null,
+  stars: null,
+  alternates: [],
+  ...more,
+});
 
 test('a snapshot holds the active alternates in the order told, and none whose phrase was cut', () => {
   const span = (id, start, detached = false) => ({

@@ -21,7 +21,9 @@ async function deviceWithSet() {
     { id: 'one', text: 'fountain' },
     { id: 'two', text: 'water feature' },
   ];
-  const spans = [{ id: 's', start: 14, end: 27, detached: false, activeAlternateId: 'two', alternates }];
+  const spans = [
+    { id: 's', start: 14, end: 27, detached: false, activeAlternateId: 'two', alternates },
+  ];
   await device.notebook.write((tx) => {
     createBit(tx, { id: 'damp' }, { id: 'a', body: 'The damp is a water feature.', spans });
     createBit(tx, { id: 'gym' }, { id: 'b', body: 'My gym sent a card.' });

@@ -18,7 +18,10 @@ async function deviceWithShow() {
   await device.notebook.write(async (tx) => {
     createBit(tx, { id: 'damp' }, { id: 'v', body: 'The damp pays no rent.', targetSec: 40 });
     createBit(tx, { id: 'gym', title: 'Gym' }, { body: 'They miss me.' });
-    const entries = [bitEntry('e', 'damp', 'v'), { type: 'slot', id: 's', name: 'Riff', seconds: 30 }];
+    const entries = [
+      bitEntry('e', 'damp', 'v'),
+      { type: 'slot', id: 's', name: 'Riff', seconds: 30 },
+    ];
     createSet(tx, { id: 'set', name: 'Five', entries, venueId: createVenue(tx, 'The Cellar') });
     const snapshot = await snapshotOfSet(tx, 'set');
     await createShow(tx, { id: 'show', setId: 'set', snapshot, stageSec: 71.6 });
