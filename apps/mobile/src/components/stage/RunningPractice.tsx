@@ -14,7 +14,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
 import type { Session } from '@/services/stage/stage';
 import { CORNER, READING_WIDTH_PT, SPACE, useStyles, type Theme } from '@/theme';
-import { shownTitle } from './stageText';
+import { shownTitle, wordsUnderTitle } from './stageText';
 
 interface PracticeClockProps {
   caption: string;
@@ -115,7 +115,7 @@ export function RunningPractice({ session, ending, onEnd }: RunningPracticeProps
             <AppText role="heading" aria-level={1} variant="detailTitle" testID="practice-bit">
               {shownTitle(step.title)}
             </AppText>
-            {step.body.trim() !== step.title && <AppText variant="reading">{step.body}</AppText>}
+            <AppText variant="reading">{wordsUnderTitle(step)}</AppText>
           </ScrollView>
         </View>
         {next && (

@@ -24,7 +24,7 @@ export const StageSetList = memo(function StageSetList(props: StageSetListProps)
   const styles = useStyles(makeStyles);
   const tall = useWindowDimensions().height >= TALL_FROM_PT;
   return (
-    <View style={[styles.panel, expanded && (tall ? styles.open : styles.openLow)]}>
+    <View style={[styles.panel, expanded && styles.open]}>
       <Press
         aria-expanded={expanded}
         testID="live-set-list"
@@ -64,8 +64,8 @@ export const StageSetList = memo(function StageSetList(props: StageSetListProps)
 const makeStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     panel: { borderRadius: CORNER.card, backgroundColor: colors.card, overflow: 'hidden' },
-    open: { flex: 3 },
-    openLow: { flex: 2 },
+    // The clocks keep whatever a short list does not need.
+    open: { flexShrink: 1, maxHeight: '56%' },
     handle: {
       flexDirection: 'row',
       alignItems: 'center',

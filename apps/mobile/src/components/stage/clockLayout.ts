@@ -1,7 +1,7 @@
 import type { Face } from '@notebook/domain/stage/face';
 
 /** How wide a monospace figure is for its size, with a little to spare. */
-const FIGURE_WIDTH = 0.62;
+const FIGURE_WIDTH = 0.64;
 export const CLOCK_LINE_HEIGHT = 1.1;
 /** The size of the word "over" beside the figures. */
 export const OVER_SCALE = 0.3;

@@ -1,4 +1,4 @@
-import { deltaOf } from '@notebook/domain/stage/practice';
+import { deltaOf, type Step } from '@notebook/domain/stage/practice';
 import { clockText } from '@notebook/domain/time/clockText';
 import { i18n } from '@/i18n';
 
@@ -13,3 +13,9 @@ export function deltaText(plannedSec: number, actualSec: number): string {
 }
 
 export const shownTitle = (title: string) => title || i18n.t('untitledBit');
+
+/** An untitled bit goes by its opening line, which need not be read twice. */
+export function wordsUnderTitle({ title, body }: Step): string {
+  const [first = '', ...rest] = body.trim().split('\n');
+  return first.trim() === title ? rest.join('\n').trim() : body;
+}

@@ -120,6 +120,20 @@ test('finishing early calls no bit short, and takes a part as a length only when
   await waitFor(async () => expect(await lengthsOf(bits)).toEqual([50, 20, 120]));
 });
 
+test('a bit is practised from its editor, against the target that is typed', async () => {
+  const { app, bits } = await openSet();
+  const running = await app.relaunch(`/bits/${bits[1].bit.id}`);
+  await press('bit-practice');
+  fireEvent.changeText(await screen.findByTestId('practice-target'), '100');
+  await press('practice-start');
+  await screen.findByTestId('practice-running');
+  pass(110);
+  await running.relaunch();
+  await expectText('practice-bit-elapsed', '1:50');
+  await press('practice-next');
+  await expectText('practice-segment', /Dentist\+10 s.*On time.*Planned 1:40/);
+});
+
 test('a five-minute show cues at 4:00 and 5:00, runs over, and is logged as it began', async () => {
   const { bits, setId } = await openSet();
   await press('set-live');
