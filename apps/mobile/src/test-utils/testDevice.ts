@@ -18,7 +18,7 @@ export interface TestDevice extends Services {
 
 export function memoryDriver(): SqlDriver {
   const { sqlite3 } = globalThis as unknown as { sqlite3: Sqlite3Static };
-  return wasmDriver(new sqlite3.oo1.DB(':memory:'));
+  return wasmDriver(new sqlite3.oo1.DB(':memory:'), sqlite3);
 }
 
 function memoryDrafts(): DraftStorage {

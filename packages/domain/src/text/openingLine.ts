@@ -4,11 +4,16 @@ import { TITLE_MAX_CHARS } from '../limits';
 const VISIBLE_CHARACTER =
   /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\u200d[^]|[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}])*/gu;
 
+/** Anything but Latin letters and punctuation. */
+const NOT_PLAIN = /[\u0300-\u200f\u2028-\uffff]/;
+
 /** At most `maxChars` UTF-16 units, with an ellipsis if cut, never inside an emoji. */
 export function shorten(text: string, maxChars: number): string {
   if (text.length <= maxChars) return text;
-  let end = 0;
-  for (const character of text.matchAll(VISIBLE_CHARACTER)) {
+  // Plain letters never join, so the walk can start at the last of them.
+  const firstOther = text.slice(0, maxChars).search(NOT_PLAIN);
+  let end = Math.max(0, (firstOther < 0 ? maxChars : firstOther) - 1);
+  for (const character of text.slice(end).matchAll(VISIBLE_CHARACTER)) {
     if (end + character[0].length >= maxChars) break;
     end += character[0].length;
   }

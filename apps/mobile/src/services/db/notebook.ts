@@ -14,6 +14,7 @@ import {
   type Transaction,
 } from './transaction';
 import { applyReversals, reversalOf, type Reversal } from './undo';
+import { writeBehind } from './writeBehind';
 
 export type Undo = () => Promise<void>;
 
@@ -82,16 +83,21 @@ export async function openNotebook(
     const freedMedia: string[] = [];
     const result = await inTurn(async () => {
       const committed = await inTransaction(driver, async () => {
-        const tx = createTransaction(driver, identity, environment, (changes) => {
+        const ahead = writeBehind(driver);
+        const tx = createTransaction(ahead, identity, environment, (changes) => {
           for (const change of changes) {
             kinds.add(change.after.kind);
             freedMedia.push(...mediaFreedBy(change));
             onStored?.(change);
           }
         });
-        const value = await work(tx);
-        await tx.flush();
-        return value;
+        try {
+          const value = await work(tx);
+          await tx.flush();
+          return value;
+        } finally {
+          await ahead.settled();
+        }
       });
       // The write stands even if a file will not go.
       await Promise.allSettled(freedMedia.map((name) => removeMedia?.(name)));

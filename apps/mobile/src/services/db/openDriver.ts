@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { OpenDriver } from './driver';
+import { multiRow } from './multiRow';
 
 export const openDriver: OpenDriver = async () => {
   // FTS5 keeps statements of its own, which the library must not finalize on closing.
@@ -10,7 +11,7 @@ export const openDriver: OpenDriver = async () => {
   return {
     all: (sql, params) => db.getAllAsync(sql, params),
     async run(statements) {
-      for (const { sql, rows } of statements) {
+      for (const { sql, rows } of statements.flatMap(multiRow)) {
         if (rows.length === 0) continue;
         const statement = await db.prepareAsync(sql);
         try {

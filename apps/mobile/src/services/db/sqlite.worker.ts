@@ -31,10 +31,11 @@ async function openPool(sqlite: Sqlite3Static) {
 
 async function open(): Promise<SqlDriver> {
   const start: (module: { locateFile: () => string }) => Promise<Sqlite3Static> = initSqlite;
-  const pool = await openPool(await start({ locateFile: () => wasmUrl }));
+  const sqlite = await start({ locateFile: () => wasmUrl });
+  const pool = await openPool(sqlite);
   const db = new pool.OpfsSAHPoolDb('/notebook.db');
   db.exec(`PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
-  return wasmDriver(db);
+  return wasmDriver(db, sqlite);
 }
 
 const opened = open();

@@ -80,7 +80,8 @@ export function createTransaction(
     const [last] = await direct<{ n: number | null }>('SELECT max(n) AS n FROM records');
     let lastNumber = last?.n ?? 0;
     const changes: Change[] = [];
-    const rows: SqlValue[][] = [];
+    const added: SqlValue[][] = [];
+    const updated: SqlValue[][] = [];
     for (const [kind, group] of groupBy(records, (record) => record.kind)) {
       const ids = group.map((record) => record.id);
       const existing = new Map((await rowsById(direct, kind, ids)).map((row) => [row.id, row]));
@@ -94,11 +95,18 @@ export function createTransaction(
         const n = row?.n ?? ++lastNumber;
         const seen = JSON.stringify(after.seen);
         changes.push({ n, before, after });
-        rows.push([n, kind, after.id, after.stamp, seen, deleted, Number(record.unsent), json]);
+        const state = [after.stamp, seen, deleted, Number(record.unsent), json];
+        if (row) updated.push([...state, n]);
+        else added.push([n, kind, after.id, ...state]);
       }
     }
     await driver.run([
-      { sql: 'INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?, ?, ?)', rows },
+      // Not one REPLACE: for that, SQLite journals the pages of every single row.
+      { sql: 'INSERT INTO records VALUES (?, ?, ?, ?, ?, ?, ?, ?)', rows: added },
+      {
+        sql: 'UPDATE records SET stamp = ?, seen = ?, deleted = ?, unsent = ?, data = ? WHERE n = ?',
+        rows: updated,
+      },
       setMetaStatement(identity.latestStamp ? [[LATEST_STAMP_KEY, identity.latestStamp]] : []),
     ]);
     return changes;

@@ -9,13 +9,14 @@ import { inChunks } from '@/utils/collections';
 import { readPace } from '../../material/pace';
 import { readMaterial } from '../bitMaterial';
 import { JSON_LIST, type SqlValue, type Statement } from '../driver';
-import { rowsById, type Reader } from '../reader';
-import { storedOf } from '../recordRows';
+import type { Reader } from '../reader';
 import { bothSides, changesOf, type Change, type Projection } from './projection';
 
 const PREVIEW_MAX_CHARS = 160;
 /** Bounds the memory that renaming a label on thousands of bits takes. */
 const BITS_PER_STEP = 500;
+/** What FTS5 gathers before it writes. At its default, a bulk write goes mostly into merging. */
+const INDEX_BUFFER_BYTES = 8_000_000;
 
 async function affectedBitIds(changes: Change[], db: Reader): Promise<string[]> {
   const renamedLabelIds = changesOf(changes, 'label')
@@ -40,10 +41,16 @@ async function affectedBitIds(changes: Change[], db: Reader): Promise<string[]> 
 }
 
 async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]> {
+  const found = await db.sql<{ n: number; id: string; listed: number }>(
+    `SELECT n, id, n IN (SELECT n FROM bit_rows) AS listed FROM records
+     WHERE kind = 'bit' AND id IN ${JSON_LIST}`,
+    [JSON.stringify(bitIds)],
+  );
   // FTS5 writes out a segment each time that it is given a lower row number than the last.
-  const bitRecords = (await rowsById(db.sql, 'bit', bitIds)).sort((a, b) => a.n - b.n);
-  const numbers = new Map(bitRecords.map((row) => [row.id, row.n]));
-  const bits = storedOf<'bit'>(bitRecords).filter((bit) => !bit.deleted);
+  found.sort((a, b) => a.n - b.n);
+  const numbers = new Map(found.map(({ id, n }) => [id, n]));
+  const stored = await db.getMany('bit', bitIds);
+  const bits = found.flatMap(({ id }) => stored.get(id) ?? []).filter((bit) => !bit.deleted);
   const records = trackRecords(await db.referring('show', bitIds));
   const wordsPerMinute = await readPace(db);
 
@@ -80,10 +87,7 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
     documents.push([n, searchDocument(sources.map(({ text }) => text))]);
     titles.push([n, searchDocument([title, bit.cue])]);
   }
-  const listed = await db.sql<{ n: number }>(`SELECT n FROM bit_rows WHERE n IN ${JSON_LIST}`, [
-    JSON.stringify([...numbers.values()]),
-  ]);
-  const stale = listed.map(({ n }) => [n]);
+  const stale = found.filter(({ listed }) => listed).map(({ n }) => [n]);
   return [
     { sql: 'DELETE FROM bit_rows WHERE n = ?', rows: stale },
     { sql: 'DELETE FROM bit_search WHERE rowid = ?', rows: stale },
@@ -125,7 +129,8 @@ export const bitRows: Projection = {
       (n, status, seconds, updated_at, created_at, rating_mean, rating_count)`,
     bit_search: `CREATE VIRTUAL TABLE bit_search USING fts5 (
       text, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
-    )`,
+    );
+    INSERT INTO bit_search (bit_search, rank) VALUES ('hashsize', ${INDEX_BUFFER_BYTES})`,
     bit_title_search: `CREATE VIRTUAL TABLE bit_title_search USING fts5 (
       text, content = '', contentless_delete = 1, tokenize = 'ascii'
     )`,

@@ -2,6 +2,7 @@ import type { SqlDriver } from '../driver';
 import { createReader } from '../reader';
 import { envelopeOf, RECORD_COLUMNS, type RecordRow } from '../recordRows';
 import { bitRows } from './bitRows';
+import { changesReader } from './changesReader';
 import type { Change, Projection } from './projection';
 import { references } from './references';
 
@@ -15,7 +16,10 @@ export const DERIVED_LAYOUT = JSON.stringify(
 );
 
 export async function project(driver: SqlDriver, changes: Change[], projections = PROJECTIONS) {
-  const db = createReader((sql, params = []) => driver.all(sql, params));
+  const db = changesReader(
+    createReader((sql, params = []) => driver.all(sql, params)),
+    changes,
+  );
   for (const projection of projections) {
     await projection.update(changes, db, (statements) => driver.run(statements));
   }
