@@ -6,6 +6,7 @@ import { createDraftStore, type DraftStorage } from './drafts/draftStore';
 import type { MediaStore } from './media/mediaStore';
 import { recoverNotes } from './drafts/notesDraft';
 import type { Services } from './services';
+import { createSharingRunner } from './sharing/runner';
 import { readClocks } from './stage/readClocks';
 import { createStage } from './stage/stage';
 import { createSyncRunner } from './sync/runner';
@@ -41,5 +42,5 @@ export async function createServices(
     stage,
     notebook: { ...notebook, erase, close },
   };
-  return { ...services, sync: createSyncRunner(services) };
+  return { ...services, sync: createSyncRunner(services), sharing: createSharingRunner(services) };
 }

@@ -4,6 +4,7 @@ import type { Environment } from './db/transaction';
 import type { Autosave } from './drafts/autosave';
 import type { DraftStore } from './drafts/draftStore';
 import type { MediaStore } from './media/mediaStore';
+import type { SharingRunner } from './sharing/runner';
 import type { Stage } from './stage/stage';
 import type { SyncRunner } from './sync/runner';
 
@@ -17,4 +18,8 @@ export interface Services extends Environment {
   /** The platform's cloud adapters, which stay off the launch path. */
   loadCloud(): Promise<Cloud>;
   sync: SyncRunner;
+  sharing: SharingRunner;
 }
+
+/** What sync and sharing are built on. */
+export type BaseServices = Omit<Services, 'sync' | 'sharing'>;

@@ -13,6 +13,9 @@ export type RouteParams = {
   Live: { setId?: string } | undefined;
   Practice: { setId: string } | { bitId: string; versionId: string };
   PracticeResult: { runId: string };
+  Inbox: undefined;
+  Share: { as: 'bit' | 'pitch' | 'set' | 'recording'; itemId: string; versionId?: string };
+  SharedItem: { shareId: string; invitation?: string };
   Settings: undefined;
   Trash: undefined;
 };

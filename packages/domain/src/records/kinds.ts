@@ -5,6 +5,7 @@ import { paceSchema } from './pace';
 import { practiceRunSchema } from './practiceRun';
 import { recordingSchema } from './recording';
 import { setListSchema } from './setList';
+import { commentSchema, shareSchema } from './share';
 import { showSchema } from './show';
 import { bookerSchema, venueSchema } from './venue';
 import { versionSchema } from './version';
@@ -20,6 +21,8 @@ const SCHEMAS = {
   show: showSchema,
   recording: recordingSchema,
   practice: practiceRunSchema,
+  share: shareSchema,
+  comment: commentSchema,
 };
 
 export type Kind = keyof typeof SCHEMAS;
@@ -37,6 +40,7 @@ const REFERENCES: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
     ),
   practice: (run) => [run.setId, run.bitId, ...run.recordingIds],
   recording: (recording) => [recording.bitId],
+  comment: (comment) => [comment.shareId],
   booker: (booker) => booker.venueIds,
   show: (show) => [...show.snapshot.map(({ bitId }) => bitId), show.venueId, ...show.recordingIds],
 };
@@ -48,7 +52,9 @@ export function referencesOf<K extends Kind>(kind: K, record: Fields[K]): string
 /** The files that each kind owns. They travel with the record, and go when it is destroyed. */
 const MEDIA: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
   recording: (recording) => [recording.file],
+  share: ({ item }) => (item.type === 'recording' ? [item.file] : []),
 };
+export const MEDIA_KINDS = Object.keys(MEDIA) as Kind[];
 
 export function mediaOf<K extends Kind>(kind: K, record: Fields[K]): string[] {
   return (MEDIA[kind]?.(record) ?? []).filter((name) => name !== null);

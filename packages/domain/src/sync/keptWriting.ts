@@ -15,6 +15,7 @@ const FREE_TEXT: { [K in Kind]?: (record: Fields[K]) => string[] } = {
   bit: ({ title, cue, notes }) => [title, cue, notes],
   show: ({ notes }) => [notes],
   venue: ({ notes }) => [notes],
+  recording: ({ transcript }) => transcript.filter(({ edited }) => edited).map(({ text }) => text),
   booker: ({ contact }) => [contact],
 };
 

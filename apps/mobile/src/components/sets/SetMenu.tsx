@@ -1,4 +1,5 @@
 import { scriptPage, scriptText, setListPage, setListText } from '@notebook/domain/sets/paper';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/components/common/MenuSheet';
@@ -19,7 +20,8 @@ interface SetMenuProps {
 }
 
 export function SetMenu({ set, open, onClose, onRename, onSwitchAll, ...then }: SetMenuProps) {
-  const { t } = useTranslation(['sets', 'shows']);
+  const { t } = useTranslation(['sets', 'shows', 'inbox']);
+  const navigation = useNavigation();
   const commands = useSetCommands(set);
   const logShow = useLogShow();
   const [renaming, setRenaming] = useState(false);
@@ -83,6 +85,12 @@ export function SetMenu({ set, open, onClose, onRename, onSwitchAll, ...then }: 
             label: t('menu.copyScript'),
             icon: 'copy-outline',
             onPress: () => commands.copy(scriptText),
+          },
+          {
+            label: t('inbox:form.share.title'),
+            icon: 'share-outline',
+            testID: 'set-share',
+            onPress: () => navigation.navigate('Share', { as: 'set', itemId: set.id }),
           },
           {
             label: t('menu.delete'),

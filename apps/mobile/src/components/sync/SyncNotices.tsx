@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useSyncStatus } from '@/hooks/useCloud';
 import { useServices } from '@/hooks/useServices';
-import { useSyncStatus } from '@/hooks/useSync';
 import { markKeptSeen, type KeptRecord } from '@/services/db/syncState';
 import { useUnseenKeptQuery } from '@/stores/syncApi';
 import { SPACE } from '@/theme';
@@ -41,11 +41,15 @@ function KeptNotice() {
 
 /** What sync has to tell, above the Library's capture field. */
 export function SyncNotices() {
-  if (!useSyncStatus().location) return null;
+  const { t } = useTranslation('sync');
+  const { sync } = useServices();
+  const status = useSyncStatus();
+  if (!status.on) return null;
   return (
     <>
       <KeptNotice />
-      <WaitingNotice style={styles.notice} />
+      {!!status.last?.newer && <Notice tone="caution" message={t('newer')} style={styles.notice} />}
+      <WaitingNotice status={status} onRetry={sync.retry} style={styles.notice} />
     </>
   );
 }

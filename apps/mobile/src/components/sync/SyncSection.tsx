@@ -1,33 +1,27 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useChoosePlace, useCloud, useSyncStatus } from '@/hooks/useCloud';
 import { useServices } from '@/hooks/useServices';
-import { useSyncStatus } from '@/hooks/useSync';
 import { dateText } from '@/i18n/dates';
-import type { CloudProvider } from '@/services/cloud/place';
 import { WaitingNotice } from './WaitingNotice';
 
 export function SyncSection() {
   const { t } = useTranslation('sync');
-  const { sync, loadCloud } = useServices();
-  const { location, busy, syncedAt, waiting, unread } = useSyncStatus();
+  const { sync } = useServices();
+  const status = useSyncStatus();
+  const { location, busy, last, waiting } = status;
   const attempt = useAttempt();
-  const [providers, setProviders] = useState<CloudProvider[]>();
-  useEffect(() => {
-    void attempt(async () => setProviders((await loadCloud()).providers));
-  }, [attempt, loadCloud]);
+  const choosePlace = useChoosePlace();
+  const providers = useCloud()?.providers;
 
-  const state = busy
-    ? t('busy')
-    : syncedAt === null
-      ? t('never')
-      : t('syncedAt', { day: dateText(syncedAt), time: new Date(syncedAt) });
+  const lastSynced = last && t('syncedAt', { day: dateText(last.at), time: new Date(last.at) });
   const detail = [
-    state,
+    busy ? t('busy') : (lastSynced ?? t('never')),
     waiting > 0 && t('unsent', { count: waiting }),
-    unread > 0 && t('unread', { count: unread }),
+    last?.unread && t('unread', { count: last.unread }),
+    last?.newer && t('newer'),
   ];
 
   return (
@@ -60,7 +54,7 @@ export function SyncSection() {
               icon={provider === 'folder' ? 'folder-open-outline' : 'cloud-outline'}
               label={provider === location?.provider ? t('otherFolder') : t(`${provider}.label`)}
               detail={location ? undefined : t(`${provider}.detail`)}
-              onPress={() => attempt(() => sync.turnOn(provider))}
+              onPress={() => choosePlace(() => sync.turnOn(provider))}
             />
           ))}
         {location && (
@@ -74,7 +68,7 @@ export function SyncSection() {
           />
         )}
       </SettingsGroup>
-      <WaitingNotice />
+      <WaitingNotice status={status} onRetry={sync.retry} />
     </>
   );
 }

@@ -2,23 +2,23 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useServices } from '@/hooks/useServices';
-import { useSyncStatus } from '@/hooks/useSync';
+import type { RoundStatus } from '@/services/cloud/rounds';
 
 interface WaitingNoticeProps {
+  status: RoundStatus;
+  onRetry: () => Promise<void>;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Why changes are not getting through, if they are not. */
-export function WaitingNotice({ style }: WaitingNoticeProps) {
+export function WaitingNotice({
+  status: { failure, waiting },
+  onRetry,
+  style,
+}: WaitingNoticeProps) {
   const { t } = useTranslation(['sync', 'common']);
-  const { sync } = useServices();
-  const { failure, waiting, newer } = useSyncStatus();
   const attempt = useAttempt();
-
-  if (!failure) {
-    return newer > 0 && <Notice tone="caution" message={t('newer')} style={style} />;
-  }
+  if (!failure) return null;
   return (
     <Notice
       testID="sync-waiting"
@@ -26,7 +26,7 @@ export function WaitingNotice({ style }: WaitingNoticeProps) {
       message={t('waiting', { count: waiting, reason: t(`failure.${failure}`) })}
       action={{
         label: failure === 'needsAccess' ? t('allow') : t('common:retry'),
-        onPress: () => void attempt(sync.retry),
+        onPress: () => void attempt(onRetry),
       }}
       style={style}
     />

@@ -41,6 +41,9 @@ function fillNotebook(tx) {
     recordingIds: [],
   });
   return {
+    as: 'set',
+    itemId: setId,
+    shareId: 'unknown',
     runId: 'run',
     showId: 'show',
     venueId,

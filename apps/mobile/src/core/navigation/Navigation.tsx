@@ -3,9 +3,9 @@ import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCloudRounds } from '@/hooks/useCloud';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useRunningSync } from '@/hooks/useSync';
 import { AREAS } from '@/i18n';
 import { useTheme } from '@/theme';
 import { ALL_ROUTES, FULL_SCREEN_ROUTES, SHARED_ROUTES, TABS } from '../routes';
@@ -84,7 +84,7 @@ export function Navigation() {
     [scheme, colors],
   );
   usePreloadedScreens();
-  useRunningSync();
+  useCloudRounds();
   return (
     <NavigationContainer
       theme={theme}

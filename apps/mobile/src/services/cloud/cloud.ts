@@ -1,4 +1,4 @@
-import { chooseFolder, modulePlace } from './modulePlace';
+import { chooseFolder, cloudKitInvitations, modulePlace } from './modulePlace';
 import type { Cloud } from './place';
 
 /** Apple's devices. An empty address is the user's own private database. */
@@ -9,4 +9,5 @@ export const cloud: Cloud = {
   // The account belongs to the system, and a folder's bookmark does not lapse.
   renewAccess: () => Promise.resolve(),
   open: modulePlace,
+  invitations: cloudKitInvitations,
 };

@@ -5,6 +5,7 @@ import {
   CloudError,
   withFailures,
   type Bytes,
+  type Cloud,
   type CloudLocation,
   type CloudPlace,
 } from './place';
@@ -14,6 +15,8 @@ type Where = Pick<CloudLocation, 'provider' | 'address'> & { area: string };
 /** `modules/cloud-blobs`: a picked folder on both phones, and CloudKit on Apple's. */
 interface CloudBlobs {
   rememberFolder(uri: string): Promise<Pick<CloudLocation, 'label' | 'address'>>;
+  invite(area: string, email: string): Promise<string>;
+  accept(invitation: string): Promise<Pick<CloudLocation, 'label' | 'address'>>;
   list(where: Where): Promise<string[]>;
   read(where: Where, name: string): Promise<Bytes | null>;
   write(where: Where, name: string, bytes: Bytes): Promise<void>;
@@ -41,6 +44,16 @@ export function modulePlace({ provider, address }: CloudLocation, area: string):
     errorOf,
   );
 }
+
+const fail = (cause: unknown) => Promise.reject(errorOf(cause));
+
+export const cloudKitInvitations: Cloud['invitations'] = {
+  send: (area, email) => blobs().invite(area, email).catch(fail),
+  accept: async (invitation) => ({
+    provider: 'icloud',
+    ...(await blobs().accept(invitation).catch(fail)),
+  }),
+};
 
 export async function chooseFolder(): Promise<CloudLocation | null> {
   const folder = await Directory.pickDirectoryAsync().catch((error: unknown) => {

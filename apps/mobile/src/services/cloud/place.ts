@@ -33,6 +33,12 @@ export interface Cloud {
   renewAccess(location: CloudLocation): Promise<void>;
   /** `area` is a subfolder or a zone. One area holds nothing of another. */
   open(location: CloudLocation, area: string): CloudPlace;
+  /** Where the cloud itself can let one person into one area. */
+  invitations?: {
+    /** Resolves to the address that the person accepts. */
+    send(area: string, email: string): Promise<string>;
+    accept(invitation: string): Promise<CloudLocation>;
+  };
 }
 
 export const CLOUD_FAILURES = [
@@ -43,6 +49,10 @@ export const CLOUD_FAILURES = [
   'unreachable',
 ] as const;
 export type CloudFailure = (typeof CLOUD_FAILURES)[number];
+
+/** Only a press can mend these, since the platform then asks the user. */
+export const needsUser = (failure: string | null) =>
+  failure === 'needsAccess' || failure === 'signedOut';
 
 export class CloudError extends Error {
   constructor(

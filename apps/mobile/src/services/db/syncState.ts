@@ -1,5 +1,5 @@
 import type { Envelope } from '@notebook/domain/records/envelope';
-import type { Kind } from '@notebook/domain/records/kinds';
+import { MEDIA_KINDS, mediaOf, type Kind } from '@notebook/domain/records/kinds';
 import { KEPT_PREFIX } from '@notebook/domain/sync/keptWriting';
 import { JSON_LIST } from './driver';
 import type { Reader } from './reader';
@@ -64,6 +64,19 @@ export async function forgetFiles(tx: Transaction, names: string[]) {
     [keys],
   );
   await tx.sql(`DELETE FROM meta WHERE key IN ${JSON_LIST}`, [keys]);
+}
+
+/** The media that records name, those in Trash included. */
+export async function readMediaInUse(db: Reader): Promise<Set<string>> {
+  const rows = await db.sql<RecordRow>(
+    `SELECT ${RECORD_COLUMNS} FROM records r WHERE kind IN ${JSON_LIST}`,
+    [JSON.stringify(MEDIA_KINDS)],
+  );
+  return new Set(
+    rows
+      .map((row) => envelopeOf(row))
+      .flatMap(({ kind, data }) => (data ? mediaOf(kind, data) : [])),
+  );
 }
 
 export interface KeptRecord {

@@ -5,6 +5,7 @@ import { forgetFiles, readKnownFiles } from '../db/syncState';
 import { followLabelMerges, mergeNamesakeLabels } from '../material/labels';
 import type { Services } from '../services';
 import { pull, push } from './changeFiles';
+import { syncMedia } from './mediaFiles';
 
 export interface SyncReport {
   /** Files from a newer release. They wait until the app is updated. */
@@ -15,7 +16,7 @@ export interface SyncReport {
 
 /** One round with the cloud. It can be cut off anywhere, and the next round goes on from there. */
 export async function syncOnce(
-  services: Pick<Services, 'notebook'>,
+  services: Pick<Services, 'notebook' | 'media'>,
   place: CloudPlace,
 ): Promise<SyncReport> {
   const { notebook } = services;
@@ -44,8 +45,10 @@ export async function syncOnce(
   for (const { name } of abandoned) await place.remove(name);
   await push(notebook, place, device);
 
+  const parts = files.filter((file) => file.type === 'media');
+  const awaitedMedia = await syncMedia(services, place, parts);
   return {
     newer: files.filter(({ type }) => type === 'newer').length,
-    unread: unread.length - abandoned.length,
+    unread: unread.length - abandoned.length + awaitedMedia,
   };
 }

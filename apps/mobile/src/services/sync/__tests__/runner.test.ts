@@ -33,7 +33,7 @@ it('is off after an erase, which deletes nothing in the cloud', async () => {
   await notebook.write((tx) => createBit(tx, {}, { body: 'Survivor' }));
   await sync.turnOn('folder');
   await notebook.erase();
-  await sync.syncNow();
+  await sync.runNow();
   expect(sync.getStatus().location).toBeNull();
   expect(await notebook.read((db) => db.all('bit'))).toEqual([]);
   await sync.turnOn('folder');

@@ -1,3 +1,4 @@
+import { newRecording } from '@notebook/domain/records/recording';
 import { createBit } from '@/services/material/createBit';
 import { ensureLabels } from '@/services/material/labels';
 import { destroyFromTrash, readTrashKeys, restoreFromTrash } from '@/services/db/trash';
@@ -125,6 +126,32 @@ it('writes under 10 KB for an edit to a 250-word bit, and nothing when nothing c
   await settle();
   expect(files.size).toBe(2);
   expect([...files.values()][1].length).toBeLessThan(10_000);
+});
+
+it('carries media in parts, and stores it only once every part is whole', async () => {
+  const { phone, desk, files, place } = await twoDevices();
+  const sound = new Uint8Array(5_000_000).fill(7, 4_500_000);
+  await phone.media.write('gig.m4a', (append) => append(sound));
+  await phone.notebook.write((tx) =>
+    tx.put(
+      'recording',
+      newRecording({
+        id: 'gig',
+        kind: 'audio',
+        file: 'gig.m4a',
+        durationMs: 1,
+        source: 'show',
+        createdAt: 1,
+      }),
+    ),
+  );
+  await syncOnce(phone, place);
+  const [name, whole] = [...files].at(-1);
+  files.set(name, whole.slice(1));
+  expect([(await syncOnce(desk, place)).unread, await desk.media.list()]).toEqual([1, []]);
+  files.set(name, whole);
+  await syncOnce(desk, place);
+  expect(await hashOf(await desk.media.read('gig.m4a', 0, 9e6))).toBe(await hashOf(sound));
 });
 
 it('sends a large library in several files', async () => {

@@ -1,0 +1,80 @@
+import type { SharedItem } from '@notebook/domain/records/share';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PushedHeader } from '@/components/common/PushedHeader';
+import { Screen } from '@/components/common/Screen';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { CheckMark } from '@/components/ui/Checkbox';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useServices } from '@/hooks/useServices';
+import type { Contact } from '@/services/sharing/addressBook';
+import { createShare } from '@/services/sharing/shareActions';
+import type { ShareSource } from '@/services/sharing/sharedItem';
+import { ContactList } from './ContactList';
+import { SharedItemCard } from './SharedItemCard';
+import { useOwnName } from './useOwnName';
+
+interface ShareFormProps {
+  source: ShareSource;
+  item: SharedItem;
+  isPitch: boolean;
+  /** Work that the item needs before it can be queued. */
+  prepare?: () => Promise<SharedItem>;
+}
+
+export function ShareForm({ source, item, isPitch, prepare }: ShareFormProps) {
+  const { t } = useTranslation('inbox');
+  const navigation = useNavigation();
+  const { sharing } = useServices();
+  const attempt = useAttempt();
+  const ownName = useOwnName();
+  const [contact, setContact] = useState<Contact>();
+  const [busy, setBusy] = useState(false);
+  const verb = isPitch ? 'pitch' : 'share';
+
+  async function send(to: Contact) {
+    setBusy(true);
+    await attempt(async () => {
+      if (!(await ownName.settle())) return;
+      const share = { ...source, item: (await prepare?.()) ?? item, isPitch, contact: to };
+      const shareId = await sharing.queue((tx) => createShare(tx, share));
+      navigation.dispatch(StackActions.replace('SharedItem', { shareId }));
+    });
+    setBusy(false);
+  }
+
+  const footer = (
+    <Button
+      testID="share-send"
+      variant="filled"
+      label={contact ? t(`form.${verb}.send`, { name: contact.name }) : t('form.chooseFirst')}
+      disabled={!contact}
+      busy={busy}
+      onPress={() => contact && send(contact)}
+    />
+  );
+  return (
+    <Screen scroll header={<PushedHeader title={t(`form.${verb}.title`)} />} footer={footer}>
+      {ownName.field}
+      <ContactList
+        title={t(`form.${verb}.who`)}
+        onAdded={setContact}
+        rowOf={(one) => ({
+          role: 'radio',
+          'aria-checked': one.id === contact?.id,
+          trailing: <CheckMark checked={one.id === contact?.id} />,
+          onPress: () => setContact(one),
+        })}
+      />
+      <AppText role="heading" aria-level={2} variant="eyebrow" tone="second">
+        {t('form.preview')}
+      </AppText>
+      <SharedItemCard item={item} />
+      <AppText variant="help" tone="quiet">
+        {t(`form.privacy.${item.type}`)}
+      </AppText>
+    </Screen>
+  );
+}

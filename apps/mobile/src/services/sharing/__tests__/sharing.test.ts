@@ -1,0 +1,170 @@
+import { blankVersion } from '@notebook/domain/records/blank';
+import { foreignId, keptIds } from '@notebook/domain/sharing/messages';
+import fc from 'fast-check';
+import { MixedFolderError, shareArea } from '@/services/cloud/areas';
+import { createBit } from '@/services/material/createBit';
+import { createNumberedSet } from '@/services/sets/writeSet';
+import { testDevice } from '@/test-utils/testDevice';
+import { readInbox } from '../inbox';
+import { addComment, answerPitch, createShare, stopSharing } from '../shareActions';
+import { readSharedItem } from '../sharedItem';
+
+const CLEAN = 'My bank says my call matters. It matters so much they keep it for an hour.';
+
+async function twoComics() {
+  const [sender, receiver] = [await testDevice(), await testDevice()];
+  const { areas } = sender.cloud;
+  receiver.cloud.areas = areas;
+  await sender.sharing.setOwnName('Sender');
+  const contact = await sender.sharing.addFolder();
+  await receiver.sharing.addFolder();
+  const { bit, version } = await sender.notebook.write((tx) => {
+    const alternates = [
+      { id: 'told', text: 'My' },
+      { id: 'other', text: 'SECRET alternate' },
+    ];
+    const span = {
+      id: 'span',
+      start: 0,
+      end: 2,
+      detached: false,
+      activeAlternateId: 'told',
+      alternates,
+    };
+    const made = createBit(
+      tx,
+      { notes: 'SECRET note', cue: 'SECRET' },
+      { body: CLEAN, spans: [span] },
+    );
+    tx.put('version', { ...blankVersion('blue', made.bit.id, tx.now), body: 'SECRET wording' });
+    tx.put('bit', { ...made.bit, activeVersionId: 'blue' });
+    return made;
+  });
+  const settle = async () => {
+    for (const { sharing } of [sender, receiver, sender]) await sharing.runNow();
+  };
+  const send = async (
+    isPitch,
+    source = { itemType: 'bit', itemId: bit.id, versionId: version.id },
+  ) => {
+    const id = await sender.notebook.write(async (tx) =>
+      createShare(tx, { ...source, item: await readSharedItem(tx, source), isPitch, contact }),
+    );
+    await settle();
+    return id;
+  };
+  const rewrite = (device, id, body) =>
+    device.notebook.write((tx) => tx.patch('version', [id], { body, spans: [] })).then(settle);
+  const everyByte = () =>
+    [...areas.values()]
+      .flatMap((files) => [...files])
+      .map(([name, bytes]) => name + new TextDecoder().decode(bytes))
+      .join();
+  return { sender, receiver, areas, bit, version, settle, send, rewrite, everyByte };
+}
+
+const inbox = ({ notebook }) => notebook.read(readInbox);
+
+it('writes nothing of other versions, alternates or notes, for a bit or a set', async () => {
+  const { sender, bit, version, send, rewrite, everyByte } = await twoComics();
+  const setId = await sender.notebook.write(async (tx) => {
+    const { id } = await createNumberedSet(tx);
+    const entry = (versionId) => ({ type: 'bit', id: tx.newId(), bitId: bit.id, versionId });
+    await tx.patch('set', [id], {
+      entries: [entry(version.id), entry('lost')],
+      bench: [entry('blue')],
+    });
+    return id;
+  });
+  await send(false);
+  await send(false, { itemType: 'set', itemId: setId });
+  expect(everyByte()).toContain(CLEAN);
+  expect(everyByte()).not.toContain('SECRET');
+  await rewrite(sender, 'blue', 'SECRET rewrite');
+  await sender.notebook.write((tx) => tx.patch('version', [version.id], { deleted: true }));
+  await sender.sharing.runNow();
+  expect(everyByte()).not.toContain('SECRET');
+});
+
+it('brings edits out and comments back, and takes the files away when stopped', async () => {
+  const { sender, receiver, version, settle, send, rewrite, everyByte } = await twoComics();
+  const id = await send(false);
+  await rewrite(sender, version.id, 'Tighter');
+  receiver.cloud.failure = 'signedOut';
+  await receiver.notebook.write((tx) => addComment(tx, foreignId(id), 'Receiver', '<b>Yes</b>'));
+  await settle();
+  expect(receiver.sharing.getStatus()).toMatchObject({ failure: 'signedOut', waiting: 1 });
+  expect(await inbox(receiver)).toMatchObject([
+    { share: { item: { body: 'Tighter' } }, comments: [{ queued: true }] },
+  ]);
+
+  receiver.cloud.failure = null;
+  await settle();
+  await settle();
+  expect(await inbox(sender)).toMatchObject([
+    { unread: 1, comments: [{ authorName: 'Receiver', text: '<b>Yes</b>' }] },
+  ]);
+
+  await sender.notebook.write((tx) => stopSharing(tx, id));
+  await settle();
+  expect(everyByte()).toBe('');
+  expect(await inbox(receiver)).toMatchObject([{ share: { stopped: true } }]);
+});
+
+it('makes one credited bit of a kept pitch, which follows the sender until it is rewritten', async () => {
+  const { sender, receiver, version, send, rewrite } = await twoComics();
+  const id = foreignId(await send(true));
+  const keep = () => receiver.notebook.write((tx) => answerPitch(tx, id, 'kept'));
+  const keptText = async () =>
+    (await receiver.notebook.read((db) => db.all('version'))).map(({ body }) => body);
+  await Promise.all([keep(), keep()]);
+  await rewrite(sender, version.id, 'Second draft');
+  expect(await receiver.notebook.read((db) => db.all('bit'))).toMatchObject([
+    { origin: 'pitched', creditedTo: 'Sender' },
+  ]);
+  expect(await keptText()).toEqual(['Second draft']);
+  expect(await inbox(sender)).toMatchObject([{ share: { pitch: 'kept' } }]);
+
+  await rewrite(receiver, keptIds(id).versionId, 'Mine now');
+  await rewrite(sender, version.id, 'Third draft');
+  expect(await keptText()).toEqual(['Mine now']);
+});
+
+it('adds nothing for a pass, and tells the sender', async () => {
+  const { sender, receiver, send, settle } = await twoComics();
+  const id = foreignId(await send(true));
+  await receiver.notebook.write((tx) => answerPitch(tx, id, 'passed'));
+  await settle();
+  expect(await receiver.notebook.read((db) => db.all('bit'))).toEqual([]);
+  expect(await inbox(sender)).toMatchObject([{ share: { pitch: 'passed' } }]);
+});
+
+it('keeps what it had when a file is malformed or past its limits', async () => {
+  const { receiver, areas, send } = await twoComics();
+  const files = areas.get(shareArea(await send(false)));
+  const before = await inbox(receiver);
+  const offer = JSON.parse(new TextDecoder().decode(files.get('offer.json')));
+  const bad = fc.oneof(
+    fc.json(),
+    fc.string(),
+    fc.constant(JSON.stringify({ ...offer, item: { ...offer.item, body: 'x'.repeat(200_001) } })),
+    fc.constant(JSON.stringify({ ...offer, format: 2 })),
+  );
+  for (const text of fc.sample(bad, { seed: 3, numRuns: 40 })) {
+    for (const name of ['offer.json', 'comment.x.json'])
+      files.set(name, new TextEncoder().encode(text));
+    await receiver.sharing.runNow();
+    expect(receiver.sharing.getStatus().failure).toBeNull();
+  }
+  expect(await inbox(receiver)).toEqual(before);
+});
+
+it('refuses one folder for both the library and shares, in either order', async () => {
+  const { sender, send } = await twoComics();
+  await send(false);
+  await expect(sender.sync.turnOn('folder')).rejects.toThrow(MixedFolderError);
+  const other = await testDevice();
+  await other.notebook.write((tx) => createBit(tx, {}, { body: CLEAN }));
+  await other.sync.turnOn('folder');
+  await expect(other.sharing.addFolder()).rejects.toThrow(MixedFolderError);
+});

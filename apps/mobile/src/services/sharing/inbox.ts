@@ -1,0 +1,37 @@
+import type { Comment, Share } from '@notebook/domain/records/share';
+import { foreignId } from '@notebook/domain/sharing/messages';
+import { groupBy } from '@/utils/collections';
+import type { Reader } from '../db/reader';
+
+export interface Thread {
+  share: Share;
+  /** Oldest first. */
+  comments: Comment[];
+  unread: number;
+  latestAt: number;
+}
+
+function threadOf(share: Share, comments: Comment[]): Thread {
+  return {
+    share,
+    comments: comments.sort((a, b) => a.at - b.at),
+    unread: [share, ...comments].filter(({ unread }) => unread).length,
+    latestAt: Math.max(share.createdAt, comments.at(-1)?.at ?? 0),
+  };
+}
+
+/** Comments grouped by what was shared: the unread first, then the latest. */
+export async function readInbox(db: Reader): Promise<Thread[]> {
+  const comments = groupBy(await db.all('comment'), ({ shareId }) => shareId);
+  return (await db.all('share'))
+    .map((share) => threadOf(share, comments.get(share.id) ?? []))
+    .sort((a, b) => Math.sign(b.unread) - Math.sign(a.unread) || b.latestAt - a.latestAt);
+}
+
+/** By the id in its link, which is the same for the sender and the receiver. */
+export async function readThread(db: Reader, linkId: string): Promise<Thread | null> {
+  const share = (await db.get('share', linkId)) ?? (await db.get('share', foreignId(linkId)));
+  return share && !share.deleted
+    ? threadOf(share, await db.referring('comment', [share.id]))
+    : null;
+}
