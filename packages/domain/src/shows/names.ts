@@ -10,9 +10,3 @@ export const byName = <T extends Named>(records: T[]) =>
 /** Spelled alike, but for case, accents and punctuation. */
 export const isSameName = (a: string, b: string) =>
   searchWords(a).join(' ') === searchWords(b).join(' ');
-
-/** Every word typed is somewhere in the text. */
-export function holdsWords(text: string, typed: string): boolean {
-  const folded = searchWords(text).join(' ');
-  return searchWords(typed).every((word) => folded.includes(word));
-}

@@ -1,4 +1,5 @@
 import type { Label } from '@notebook/domain/records/label';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/common/Sheet';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +9,7 @@ import { useUndoable } from '@/hooks/useUndoable';
 import { ensureLabels, relabelBits } from '@/services/material/labels';
 import { useLabelsQuery, useSharedLabelsQuery } from '@/stores/libraryApi';
 import { ChipGroup } from './ChipGroup';
-import { LabelFinder } from './LabelFinder';
+import { LabelFinder, type LabelFinderRef } from './LabelFinder';
 
 interface BulkLabelSheetProps {
   bitIds: string[];
@@ -21,6 +22,7 @@ export function BulkLabelSheet({ bitIds, onClose }: BulkLabelSheetProps) {
   const undoable = useUndoable();
   const { data: labels = [] } = useLabelsQuery();
   const { onAll = [], onSome = [] } = useSharedLabelsQuery(bitIds).data ?? {};
+  const finder = useRef<LabelFinderRef>(null);
   const count = bitIds.length;
   const used = labels.filter(({ id }) => onAll.includes(id) || onSome.includes(id));
 
@@ -35,12 +37,17 @@ export function BulkLabelSheet({ bitIds, onClose }: BulkLabelSheetProps) {
       notebook.undoable((tx) => relabelBits(tx, bitIds, { add: [], remove: [id] })),
     );
 
+  function finish() {
+    finder.current?.submit();
+    onClose();
+  }
+
   return (
     <Sheet
       open
       onClose={onClose}
       title={t('select.labelTitle', { count })}
-      footer={<Button testID="bulk-label-done" label={t('common:done')} onPress={onClose} />}
+      footer={<Button testID="bulk-label-done" label={t('common:done')} onPress={finish} />}
     >
       {used.length > 0 && (
         <ChipGroup>
@@ -61,7 +68,7 @@ export function BulkLabelSheet({ bitIds, onClose }: BulkLabelSheetProps) {
           })}
         </ChipGroup>
       )}
-      <LabelFinder eager exceptIds={onAll} onPick={add} />
+      <LabelFinder ref={finder} eager exceptIds={onAll} onPick={add} />
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import {
   LABEL_MAX_CHARS,
   suggestLabels,
 } from '@notebook/domain/labels/labelName';
-import { useState } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
@@ -16,7 +16,13 @@ import { ChipGroup } from './ChipGroup';
 
 const SUGGESTIONS_MAX = 8;
 
+export interface LabelFinderRef {
+  /** Picks what is typed, as Enter does. */
+  submit(): void;
+}
+
 interface LabelFinderProps {
+  ref?: Ref<LabelFinderRef>;
   /** Labels that are not worth suggesting. */
   exceptIds: string[];
   /** `id` is missing for a label that has yet to be made. */
@@ -26,7 +32,7 @@ interface LabelFinderProps {
 }
 
 /** A field that finds a label by name, or names a new one. */
-export function LabelFinder({ exceptIds, onPick, eager = false }: LabelFinderProps) {
+export function LabelFinder({ ref, exceptIds, onPick, eager = false }: LabelFinderProps) {
   const { t } = useTranslation('library');
   const { data: labels = [] } = useLabelsQuery();
   const [typed, setTyped] = useState('');
@@ -40,6 +46,10 @@ export function LabelFinder({ exceptIds, onPick, eager = false }: LabelFinderPro
     setTyped('');
     onPick(label);
   }
+  function submit() {
+    if (name !== '') pick(namesake ?? { name });
+  }
+  useImperativeHandle(ref, () => ({ submit }));
 
   return (
     <View style={{ gap: SPACE.xs }}>
@@ -57,7 +67,7 @@ export function LabelFinder({ exceptIds, onPick, eager = false }: LabelFinderPro
         blurOnSubmit={false}
         onChangeText={setTyped}
         onFocus={() => setSuggesting(true)}
-        onSubmitEditing={() => name !== '' && pick(namesake ?? { name })}
+        onSubmitEditing={submit}
       />
       <ChipGroup>
         {(suggesting || name !== '') &&

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@notebook/domain/search/fold';
+import { holdsWords } from '@notebook/domain/search/holdsWords';
 import { i18n } from '@/i18n';
 import type { Transaction } from '@/services/db/transaction';
 import type { SetRow } from '@/services/sets/readSetRows';
@@ -11,14 +11,8 @@ export const figuresOf = (row: SetRow) =>
   t('list.figures', { ...totalsWords(row), count: row.bitCount });
 
 /** The sets whose name holds every word typed. */
-export function setsMatching(rows: SetRow[], query: string): SetRow[] {
-  const words = foldForSearch(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return rows;
-  return rows.filter(({ name }) => {
-    const folded = foldForSearch(name);
-    return words.every((word) => folded.includes(word));
-  });
-}
+export const setsMatching = (rows: SetRow[], query: string) =>
+  rows.filter(({ name }) => holdsWords(name, query));
 
 export const createNumberedSet = async (tx: Transaction) =>
   createSet(tx, { name: await freeSetName(tx, (number) => t('list.numberedName', { number })) });

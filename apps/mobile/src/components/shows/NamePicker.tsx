@@ -1,5 +1,6 @@
 import { TITLE_MAX_CHARS } from '@notebook/domain/limits';
-import { holdsWords, isSameName } from '@notebook/domain/shows/names';
+import { holdsWords } from '@notebook/domain/search/holdsWords';
+import { isSameName } from '@notebook/domain/shows/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -13,7 +13,7 @@ import { Press } from '@/components/ui/Press';
 import { useServices } from '@/hooks/useServices';
 import { useUndoable } from '@/hooks/useUndoable';
 import { editPerformed } from '@/services/shows/editShow';
-import { SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
+import { CORNER, SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
 import { joined } from './showText';
 import { StarInput } from './StarInput';
 import { useWrite } from './useWrite';
@@ -152,7 +152,7 @@ const makeStyles = ({ accent }: Theme) =>
     row: { gap: SPACE.xs, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
     top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     grows: { flex: 1 },
-    heading: { minHeight: TARGET_PT, justifyContent: 'center', gap: 2 },
+    heading: { minHeight: TARGET_PT, justifyContent: 'center', gap: 2, borderRadius: CORNER.cell },
     struck: { textDecorationLine: 'line-through' },
     start: { alignSelf: 'flex-start' },
     alternate: { paddingStart: SPACE.md, borderStartWidth: 2, borderStartColor: accent.line },

@@ -1,7 +1,8 @@
 import { trackRecords } from '../../ratings/trackRecord';
+import { holdsWords } from '../../search/holdsWords';
 import { dayOf, noonOf } from '../../time/day';
 import { lastToldOn } from '../log';
-import { holdsWords, isSameName } from '../names';
+import { isSameName } from '../names';
 import { mergeNotes } from '../notes';
 import { performedOf } from '../snapshot';
 

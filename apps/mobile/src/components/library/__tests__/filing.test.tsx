@@ -5,7 +5,8 @@ import { renderApp } from '@/test-utils/renderApp';
 import { testDevice } from '@/test-utils/testDevice';
 
 const press = async (testId) => fireEvent.press(await screen.findByTestId(testId));
-const typeLabel = async (text) => fireEvent.changeText(await screen.findByTestId('label-input'), text);
+const typeLabel = async (text) =>
+  fireEvent.changeText(await screen.findByTestId('label-input'), text);
 
 async function deviceWithBits() {
   const device = await testDevice();
