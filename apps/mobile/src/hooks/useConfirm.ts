@@ -8,6 +8,8 @@ export interface ConfirmRequest {
   destructive?: boolean;
   /** For what cannot be undone: this word must be typed first. */
   typeToConfirm?: string;
+  /** A third button. Choosing it answers no. */
+  alternative?: { label: string; onChosen: () => void };
 }
 
 export const ConfirmContext = createContext<((request: ConfirmRequest) => Promise<boolean>) | null>(

@@ -18,7 +18,7 @@ export function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const [typed, setTyped] = useState('');
-  const word = request.typeToConfirm;
+  const { typeToConfirm: word, alternative } = request;
   const allowed = word === undefined || typed.trim().toLowerCase() === word.toLowerCase();
   return (
     <Layer label={request.title} onDismiss={() => onAnswer(false)}>
@@ -43,6 +43,19 @@ export function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps) {
             )}
           </ScrollView>
           <View style={styles.buttons}>
+            {alternative && (
+              <View style={styles.alternative}>
+                <Button
+                  label={alternative.label}
+                  testID="confirm-alternative"
+                  variant="filled"
+                  onPress={() => {
+                    alternative.onChosen();
+                    onAnswer(false);
+                  }}
+                />
+              </View>
+            )}
             <Button
               variant="neutral"
               label={t('cancel')}
@@ -84,6 +97,7 @@ const makeStyles = ({ colors }: Theme) =>
     },
     text: { gap: SPACE.sm, padding: SPACE.xl },
     field: { marginTop: SPACE.sm },
+    alternative: { width: '100%' },
     buttons: {
       flexDirection: 'row',
       flexWrap: 'wrap',

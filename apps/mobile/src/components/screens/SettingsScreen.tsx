@@ -2,13 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { ArchiveSection } from '@/components/settings/ArchiveSection';
 import { DeviceSection } from '@/components/settings/DeviceSection';
 import { NotebookSection } from '@/components/settings/NotebookSection';
 import { SyncSection } from '@/components/sync/SyncSection';
 import { CueSection } from '@/components/stage/CueSection';
 
 /** In the order shown. */
-const SECTIONS = [NotebookSection, CueSection, AppearanceSection, SyncSection, DeviceSection];
+const SECTIONS = [
+  NotebookSection,
+  CueSection,
+  AppearanceSection,
+  SyncSection,
+  ArchiveSection,
+  DeviceSection,
+];
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { SwitchRow } from '@/components/common/SwitchRow';
@@ -7,14 +8,18 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
+import { selectArchive } from '@/stores/archiveSlice';
+import { useArchive } from './useArchive';
 
 export function DeviceSection() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'archive']);
   const [settings, change] = useSettings();
   const { notebook } = useServices();
   const confirm = useConfirm();
   const attempt = useAttempt();
   const toast = useToast();
+  const { exportLibrary } = useArchive();
+  const isArchiving = useSelector(selectArchive).task !== null;
 
   async function erase() {
     const accepted = await confirm({
@@ -23,8 +28,13 @@ export function DeviceSection() {
       confirmLabel: t('erase.confirm'),
       typeToConfirm: t('erase.word'),
       destructive: true,
+      alternative: { label: t('archive:export.first'), onChosen: exportThenErase },
     });
     if (accepted && (await attempt(() => notebook.erase())).ok) toast({ message: t('erase.done') });
+  }
+
+  async function exportThenErase() {
+    if (await exportLibrary()) await erase();
   }
 
   return (
@@ -41,6 +51,7 @@ export function DeviceSection() {
         label={t('erase.label')}
         destructive
         trailing={null}
+        disabled={isArchiving}
         testID="erase-library"
         onPress={erase}
       />

@@ -1,5 +1,6 @@
 import { count } from '@notebook/domain/records/fields';
 import { DEFAULT_CUE_SEC } from '@notebook/domain/stage/showPlan';
+import { instant } from '@notebook/domain/records/fields';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { ACCENTS, BIT_FONTS } from '@/theme';
@@ -13,6 +14,7 @@ const schema = v.object({
   theme: v.fallback(v.picklist(THEME_CHOICES), 'system'),
   accent: v.fallback(v.picklist(ACCENTS), 'gold'),
   bitFont: v.fallback(v.picklist(BIT_FONTS), 'serif'),
+  lastExportAt: v.fallback(v.nullable(instant), null),
   haptics: v.fallback(v.boolean(), true),
   /** Seconds remaining. */
   cueSec: v.fallback(v.array(count), DEFAULT_CUE_SEC),

@@ -18,7 +18,7 @@ export interface MediaStore {
   list(): Promise<string[]>;
   /** For a player or `shareFile`. It is good for this launch only, so never store it. */
   uri(name: string): Promise<string>;
-  /** Removes every file, working copies included. */
+  /** Working copies stay until the next launch: an export may still be on its way out. */
   clear(): Promise<void>;
 }
 

@@ -72,7 +72,6 @@ export const openMediaStore: OpenMediaStore = async () => {
     uri: async (name) => mediaFile(name).uri,
     async clear() {
       mediaFolder().delete();
-      scratchRoot().delete();
     },
   };
 };

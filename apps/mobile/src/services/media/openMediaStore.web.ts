@@ -85,7 +85,6 @@ export const openMediaStore: OpenMediaStore = async () => {
     },
     async clear() {
       await removeFolder(MEDIA_FOLDER);
-      await removeFolder(SCRATCH_FOLDER);
       for (const name of [...uris.keys()]) forgetUri(name);
     },
   };

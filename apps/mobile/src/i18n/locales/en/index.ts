@@ -1,4 +1,5 @@
 // One line an area: its name is the namespace.
+export { default as archive } from './archive.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';
 export { default as inbox } from './inbox.json';
