@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { bitSchema } from './bit';
+import { drawingSchema } from './drawing';
 import { labelSchema } from './label';
 import { paceSchema } from './pace';
 import { practiceRunSchema } from './practiceRun';
@@ -15,6 +16,7 @@ const SCHEMAS = {
   pace: paceSchema,
   bit: bitSchema,
   version: versionSchema,
+  drawing: drawingSchema,
   set: setListSchema,
   venue: venueSchema,
   booker: bookerSchema,
@@ -34,6 +36,7 @@ const REFERENCES: { [K in Kind]?: (record: Fields[K]) => (string | null)[] } = {
   label: (label) => [label.mergedInto ?? null],
   bit: (bit) => [...bit.labelIds, bit.callbackToBitId, bit.importId],
   version: (version) => [version.bitId],
+  drawing: (drawing) => [drawing.id, drawing.bitId],
   set: (set) =>
     [...set.entries, ...set.bench].flatMap((entry) =>
       entry.type === 'bit' ? [entry.bitId, entry.versionId] : [],

@@ -55,6 +55,15 @@ export function keptWriting(loser: Envelope, winner: Envelope): Envelope[] {
     const name = copyName(data.name, []);
     return [record('version', { ...data, ...writing, id, name, createdAt })];
   }
+  if (is(loser, 'drawing') && is(winner, 'drawing') && loser.data) {
+    const won = new Set(winner.data?.strokes);
+    if (loser.data.strokes.every((stroke) => won.has(stroke))) return [];
+    const version = blankVersion(id, loser.data.bitId, createdAt);
+    return [
+      record('version', { ...version, name: copyName(version.name, []) }),
+      record('drawing', { ...loser.data, id }),
+    ];
+  }
   if (is(loser, 'set') && is(winner, 'set') && loser.data) {
     if (winner.data && planOf(winner.data) === planOf(loser.data)) return [];
     return [record('set', { ...loser.data, id, name: copyName(loser.data.name, []), createdAt })];

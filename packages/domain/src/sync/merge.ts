@@ -19,7 +19,7 @@ export interface Merged {
 export function merge(a: Envelope, b: Envelope): Merged {
   const [winner, loser] = a.stamp >= b.stamp ? [a, b] : [b, a];
   if (loser.data === null || buildsOn(winner, loser)) return { winner, kept: [] };
-  if (winner.data === null && loser.kind !== 'version') {
+  if (winner.data === null && loser.kind !== 'version' && loser.kind !== 'drawing') {
     return { winner: loser.deleted ? winner : revivedInTrash(loser, winner), kept: [] };
   }
   return { winner, kept: keptWriting(loser, winner) };

@@ -39,8 +39,8 @@ interface TrashRule<K extends Kind> {
   describe(db: Reader, record: Stored<K>): Promise<Omit<TrashItem, 'deletedAt'>>;
   /** What must come back with it, or it could not be reached. */
   parent?(record: Stored<K>): TrashKey;
-  /** The kind that points at it and is destroyed with it. */
-  children?: Kind;
+  /** The kinds that point at it and are destroyed with it. */
+  children?: Kind[];
 }
 
 async function describeBit(db: Reader, bit: Stored<'bit'>) {
@@ -49,13 +49,14 @@ async function describeBit(db: Reader, bit: Stored<'bit'>) {
 }
 
 const RULES: { [K in TrashKind]: TrashRule<K> } = {
-  bit: { describe: describeBit, children: 'version' },
+  bit: { describe: describeBit, children: ['version', 'drawing'] },
   version: {
     async describe(db, { name, body, bitId }) {
       const bit = await db.get('bit', bitId);
       return { name, preview: openingLine(body), partOf: bit && (await describeBit(db, bit)).name };
     },
     parent: (version) => ({ kind: 'bit', id: version.bitId }),
+    children: ['drawing'],
   },
   set: { describe: async (_db, { name }) => ({ name }) },
   show: {
@@ -106,8 +107,7 @@ export async function destroyFromTrash(tx: Transaction, keys: TrashKey[]): Promi
         group.map((key) => key.id),
       );
       const ids = [...records.values()].filter((record) => record.deleted).map(({ id }) => id);
-      const { children } = RULES[kind];
-      if (children) {
+      for (const children of RULES[kind].children ?? []) {
         const owned = await tx.referring(children, ids, { withDeleted: true });
         for (const child of owned) tx.destroy(children, child.id);
       }

@@ -16,6 +16,8 @@ const schema = v.object({
   bitFont: v.fallback(v.picklist(BIT_FONTS), 'serif'),
   lastExportAt: v.fallback(v.nullable(instant), null),
   haptics: v.fallback(v.boolean(), true),
+  /** While this is on, nothing of the notebook may show outside the unlocked app. */
+  lockEnabled: v.fallback(v.boolean(), false),
   /** Seconds remaining. */
   cueSec: v.fallback(v.array(count), DEFAULT_CUE_SEC),
 });
