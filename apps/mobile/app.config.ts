@@ -49,6 +49,17 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
     ['expo-sqlite', { enableFTS: true }],
     'expo-localization',
+    [
+      'expo-speech-recognition',
+      {
+        speechRecognitionPermission:
+          'Turns your recordings into text that you can search and edit.',
+        androidSpeechServicePackages: [
+          'com.google.android.tts',
+          'com.google.android.googlequicksearchbox',
+        ],
+      },
+    ],
   ],
 };
 

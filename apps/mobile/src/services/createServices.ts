@@ -3,6 +3,7 @@ import { openNotebook } from './db/notebook';
 import type { Environment } from './db/transaction';
 import { startAutosave } from './drafts/autosave';
 import { createDraftStore, type DraftStorage } from './drafts/draftStore';
+import { createHearingRunner } from './hearing/runner';
 import type { MediaStore } from './media/mediaStore';
 import { recoverNotes } from './drafts/notesDraft';
 import type { Services } from './services';
@@ -13,7 +14,7 @@ import { createSyncRunner } from './sync/runner';
 
 export async function createServices(
   driver: SqlDriver,
-  environment: Environment & Pick<Services, 'loadCloud'>,
+  environment: Environment & Pick<Services, 'loadCloud' | 'loadHearing'>,
   draftStorage: DraftStorage,
   media: MediaStore,
 ): Promise<Services> {
@@ -42,5 +43,10 @@ export async function createServices(
     stage,
     notebook: { ...notebook, erase, close },
   };
-  return { ...services, sync: createSyncRunner(services), sharing: createSharingRunner(services) };
+  return {
+    ...services,
+    hearing: createHearingRunner(services),
+    sync: createSyncRunner(services),
+    sharing: createSharingRunner(services),
+  };
 }

@@ -8,6 +8,7 @@ import type { Services } from './services';
 const UNMOUNT_WAIT_MS = 100;
 
 const loadCloud = async () => (await import('./cloud/cloud')).cloud;
+const loadHearing = async () => (await import('./hearing/platformHearing')).hearing;
 
 interface Options {
   /** "Use here": take the notebook from the tab that has it. */
@@ -27,7 +28,7 @@ export function openServices({ takeOver, onTakenOver }: Options): Promise<Servic
   const opening: Promise<Services> = openDriver({ takeOver, onWantedElsewhere: handOver }).then(
     async (driver) => {
       try {
-        const environment = { now: Date.now, newId: randomUUID, loadCloud };
+        const environment = { now: Date.now, newId: randomUUID, loadCloud, loadHearing };
         return await createServices(
           driver,
           environment,

@@ -3,6 +3,8 @@ import type { Notebook } from './db/notebook';
 import type { Environment } from './db/transaction';
 import type { Autosave } from './drafts/autosave';
 import type { DraftStore } from './drafts/draftStore';
+import type { Hearing } from './hearing/hearing';
+import type { HearingRunner } from './hearing/runner';
 import type { MediaStore } from './media/mediaStore';
 import type { SharingRunner } from './sharing/runner';
 import type { Stage } from './stage/stage';
@@ -17,9 +19,12 @@ export interface Services extends Environment {
   stage: Stage;
   /** The platform's cloud adapters, which stay off the launch path. */
   loadCloud(): Promise<Cloud>;
+  /** The platform's decoder and transcriber, likewise. */
+  loadHearing(): Promise<Hearing>;
+  hearing: HearingRunner;
   sync: SyncRunner;
   sharing: SharingRunner;
 }
 
 /** What sync and sharing are built on. */
-export type BaseServices = Omit<Services, 'sync' | 'sharing'>;
+export type BaseServices = Omit<Services, 'sync' | 'sharing' | 'hearing'>;

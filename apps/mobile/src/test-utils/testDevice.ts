@@ -6,6 +6,7 @@ import type { DraftStorage } from '@/services/drafts/draftStore';
 import type { Services } from '@/services/services';
 import { memoryCloud, type MemoryCloud } from './memoryCloud';
 import { memoryMedia } from './memoryMedia';
+import { testHearing } from './testHearing';
 
 export interface TestDevice extends Services {
   driver: SqlDriver;
@@ -42,10 +43,16 @@ export async function testDevice(
   drafts = memoryDrafts(),
   cloud = memoryCloud(),
   media = memoryMedia(),
+  hearing = testHearing(media),
 ): Promise<TestDevice> {
   const services = await createServices(
     driver,
-    { now: () => clock.now++, newId, loadCloud: async () => cloud },
+    {
+      now: () => clock.now++,
+      newId,
+      loadCloud: async () => cloud,
+      loadHearing: async () => hearing,
+    },
     drafts,
     media,
   );
@@ -54,6 +61,6 @@ export async function testDevice(
     driver,
     clock,
     cloud,
-    relaunch: () => testDevice(driver, clock, drafts, cloud, media),
+    relaunch: () => testDevice(driver, clock, drafts, cloud, media, hearing),
   };
 }

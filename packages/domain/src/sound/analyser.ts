@@ -43,7 +43,7 @@ export function createAnalyser() {
   let total = 0;
   return {
     push(samples: Float32Array) {
-      for (let at = 0; at < samples.length; ) {
+      for (let at = 0; at < samples.length;) {
         const filled = total % FRAME_SAMPLES;
         const part = samples.subarray(at, at + FRAME_SAMPLES - filled);
         frame.set(part, filled);

@@ -15,6 +15,7 @@ const schema = v.object({
   accent: v.fallback(v.picklist(ACCENTS), 'gold'),
   bitFont: v.fallback(v.picklist(BIT_FONTS), 'serif'),
   lastExportAt: v.fallback(v.nullable(instant), null),
+  allowPrivateCloud: v.fallback(v.boolean(), false),
   haptics: v.fallback(v.boolean(), true),
   /** While this is on, nothing of the notebook may show outside the unlocked app. */
   lockEnabled: v.fallback(v.boolean(), false),

@@ -35,7 +35,10 @@ export interface Consent {
   mayFetchLanguage: boolean;
 }
 
-export type Recognise = (samples: Float32Array<ArrayBuffer>, signal: AbortSignal) => Promise<Heard[]>;
+export type Recognise = (
+  samples: Float32Array<ArrayBuffer>,
+  signal: AbortSignal,
+) => Promise<Heard[]>;
 
 /** Asks for permission, and rejects unless sound can be recognised within the user's consent. */
 export type OpenSpeechEngine = (consent: Consent) => Promise<Recognise>;

@@ -4,8 +4,7 @@ import { HearingError, type Consent, type FailureReason } from './hearing';
 
 /** It stays on this device, so that one which cannot transcribe leaves the work to one that can. */
 export type HearingStatus =
-  | { state: 'running'; doneMs: number }
-  | { state: 'failed'; reason: FailureReason; detail: string };
+  { state: 'running'; doneMs: number } | { state: 'failed'; reason: FailureReason; detail: string };
 
 export interface HearingRunner {
   /** Works through the recordings until the function that it returns is called. */

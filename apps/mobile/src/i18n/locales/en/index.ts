@@ -9,3 +9,4 @@ export { default as settings } from './settings.json';
 export { default as shows } from './shows.json';
 export { default as sync } from './sync.json';
 export { default as stage } from './stage.json';
+export { default as transcripts } from './transcripts.json';

@@ -5,9 +5,10 @@ import { bitRows } from './bitRows';
 import { changesReader } from './changesReader';
 import type { Change, Projection } from './projection';
 import { references } from './references';
+import { transcriptRows } from './transcriptRows';
 
 /** In order: a later one may read the tables of an earlier one. */
-const PROJECTIONS: Projection[] = [references, bitRows];
+const PROJECTIONS: Projection[] = [references, bitRows, transcriptRows];
 const RECORDS_PER_STEP = 2_000;
 
 /** Differs whenever the derived tables of another release would. */

@@ -27,7 +27,14 @@ export const transcriptRows: Projection = {
       const unheard: SqlValue[][] = [];
       if (recording && (recording.peaks === null || recording.transcriptState !== 'done')) {
         const { id, file, peaks, source, createdAt } = recording;
-        unheard.push([n, id, file, Number(peaks !== null), Number(source === 'capture'), createdAt]);
+        unheard.push([
+          n,
+          id,
+          file,
+          Number(peaks !== null),
+          Number(source === 'capture'),
+          createdAt,
+        ]);
       }
       await run([
         { sql: 'DELETE FROM unheard WHERE n = ?', rows: [[n]] },
