@@ -39,7 +39,7 @@ export function PushedHeader({ title, onBack, children }: PushedHeaderProps) {
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.end]}>{children}</View>
+      <View style={[styles.side, styles.end, !children && styles.vacant]}>{children}</View>
     </View>
   );
 }
@@ -54,5 +54,7 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', minWidth: TARGET_PT },
   end: { justifyContent: 'flex-end' },
+  // As wide as Back, which keeps the title in the middle.
+  vacant: { flexBasis: TARGET_PT },
   title: { flexShrink: 1 },
 });

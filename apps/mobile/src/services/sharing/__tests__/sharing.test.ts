@@ -3,7 +3,7 @@ import { foreignId, keptIds } from '@notebook/domain/sharing/messages';
 import fc from 'fast-check';
 import { MixedFolderError, shareArea } from '@/services/cloud/areas';
 import { createBit } from '@/services/material/createBit';
-import { createNumberedSet } from '@/services/sets/writeSet';
+import { createSet } from '@/services/sets/writeSet';
 import { testDevice } from '@/test-utils/testDevice';
 import { readInbox } from '../inbox';
 import { addComment, answerPitch, createShare, stopSharing } from '../shareActions';
@@ -68,7 +68,7 @@ const inbox = ({ notebook }) => notebook.read(readInbox);
 it('writes nothing of other versions, alternates or notes, for a bit or a set', async () => {
   const { sender, bit, version, send, rewrite, everyByte } = await twoComics();
   const setId = await sender.notebook.write(async (tx) => {
-    const { id } = await createNumberedSet(tx);
+    const { id } = createSet(tx, { name: 'Five' });
     const entry = (versionId) => ({ type: 'bit', id: tx.newId(), bitId: bit.id, versionId });
     await tx.patch('set', [id], {
       entries: [entry(version.id), entry('lost')],
