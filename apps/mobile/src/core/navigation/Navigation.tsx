@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloudRounds } from '@/hooks/useCloud';
+import { useRunningHearing } from '@/hooks/useHearing';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { AREAS } from '@/i18n';
@@ -85,6 +86,7 @@ export function Navigation() {
   );
   usePreloadedScreens();
   useCloudRounds();
+  useRunningHearing();
   return (
     <NavigationContainer
       theme={theme}
