@@ -44,6 +44,9 @@ export function useBitSession(bitId: string, opening: { isNew?: boolean; version
 export const useWriting = (session: BitSession, versionId: string) =>
   useSyncExternalStore(session.subscribe, () => session.writing(versionId));
 
+export const useStrokes = (session: BitSession, versionId: string) =>
+  useSyncExternalStore(session.subscribe, () => session.strokes(versionId));
+
 /** Redraws when that version's alternates change, but not when typing only moves them. */
 export const useSpansKey = (session: BitSession, versionId: string) =>
   useSyncExternalStore(session.subscribe, () =>

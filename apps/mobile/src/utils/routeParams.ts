@@ -2,7 +2,8 @@
 export type RouteParams = {
   Library: undefined;
   Capture: { text?: string } | undefined;
-  Bit: { bitId: string; versionId?: string; query?: string; isNew?: boolean };
+  /** `fullWidth` stands in for the route's own while the drawing is open. */
+  Bit: { bitId: string; fullWidth?: number; versionId?: string; query?: string; isNew?: boolean };
   Sets: undefined;
   Set: { setId: string };
   Shows: undefined;

@@ -4,6 +4,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
 import { Sheet } from '@/components/common/Sheet';
+import { DrawingPanel } from '@/components/drawing/DrawingPanel';
+import { DrawingSheet } from '@/components/drawing/DrawingSheet';
+import { useDrawingBeside } from '@/components/drawing/useDrawingBeside';
 import { AddToSetSheet } from '@/components/sets/AddToSetSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,7 +35,8 @@ import { VersionMenu } from './VersionMenu';
 const DETAILS_BESIDE_FROM_PT = 1_260;
 const DETAILS_WIDTH_PT = 304;
 
-type OpenSheet = HiddenPlace | { name: 'versions' | 'compare' | 'callback' | 'addToSet' };
+type OpenSheet =
+  HiddenPlace | { name: 'versions' | 'compare' | 'callback' | 'addToSet' | 'drawing' };
 
 interface BitEditorProps {
   session: BitSession;
@@ -42,17 +46,19 @@ interface BitEditorProps {
 }
 
 export function BitEditor({ session, bit, query }: BitEditorProps) {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation(['editor', 'common', 'drawing']);
   const styles = useStyles(makeStyles);
   const { newId } = useServices();
-  const detailsBeside = useWindowDimensions().width >= DETAILS_BESIDE_FROM_PT;
+  const wide = useIsWide();
+  const drawing = useDrawingBeside(session, bit.shown.id);
+  const detailsBeside = useWindowDimensions().width >= DETAILS_BESIDE_FROM_PT && !drawing.isBeside;
   const [sheet, setSheet] = useState<OpenSheet | undefined>(() =>
     placeOfHit(query, bit.details, session.writing(bit.shown.id)),
   );
   const { caret, run, wiring } = useBodyPage(!session.exists());
   const isKeyboardUp = useIsKeyboardUp();
   // Above a phone's keyboard there is room for the words or for the rest, not for both.
-  const onlyWords = !useIsWide() && isKeyboardUp && !!caret?.focused;
+  const onlyWords = !wide && isKeyboardUp && !!caret?.focused;
 
   const close = useCallback(() => setSheet(undefined), []);
   const showAlternates = useCallback(
@@ -81,6 +87,16 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
       <View style={styles.columns}>
         <View style={styles.fill}>
           <PushedHeader title={onlyWords ? t('versions.spoken', bit.shown) : undefined}>
+            {!onlyWords && drawing.isOffered && (
+              <IconButton
+                icon="brush-outline"
+                label={t('drawing:title')}
+                aria-expanded={drawing.isBeside}
+                variant={drawing.isBeside ? 'filled' : 'plain'}
+                testID="drawing-open"
+                onPress={wide ? drawing.toggle : () => open({ name: 'drawing' })}
+              />
+            )}
             {onlyWords ? (
               <Button
                 variant="quiet"
@@ -123,6 +139,9 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
             onAlternates={() => run({ name: 'alternates', spanId: newId(), alternateId: newId() })}
           />
         </View>
+        {drawing.isBeside && (
+          <DrawingPanel key={bit.shown.id} session={session} versionId={bit.shown.id} />
+        )}
         {detailsBeside && (
           <ScrollView
             role="complementary"
@@ -160,6 +179,9 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
         />
       )}
       {sheet?.name === 'compare' && <CompareSheet session={session} bit={bit} onClose={close} />}
+      {sheet?.name === 'drawing' && (
+        <DrawingSheet session={session} versionId={bit.shown.id} onClose={close} />
+      )}
       {sheet?.name === 'callback' && <CallbackPicker session={session} onClose={close} />}
       {sheet?.name === 'addToSet' && (
         <AddToSetSheet open bitIds={[session.bitId]} onClose={close} />

@@ -20,6 +20,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { AREAS } from '@/i18n';
 import { useStyles, type Theme } from '@/theme';
 import { routeNamed } from '../routes';
+import type { Route } from '../routes/route';
 import { OUT_OF_SIGHT } from './outOfSight';
 import { listWidthFor, panesFor } from './panes';
 import { TabStackRouter } from './routers';
@@ -43,7 +44,9 @@ function TabStackNavigator(props: NativeStackNavigatorProps) {
   const [first, ...opened] = state.routes;
   const root = routeNamed(first!.name)!;
   const top = opened.at(-1);
-  const panes = wide ? panesFor(root, top && routeNamed(top.name), width) : 'detail';
+  const detail = top && routeNamed(top.name);
+  const { fullWidth = detail?.fullWidth }: Pick<Route, 'fullWidth'> = top?.params ?? {};
+  const panes = wide ? panesFor(root, detail && { ...detail, fullWidth }, width) : 'detail';
   const stack = wide ? { ...state, routes: opened, index: state.index - 1 } : state;
   const column = [styles.list, { width: listWidthFor(width) }];
   const listStyles = { list: styles.fill, both: column, detail: [column, styles.aside] };

@@ -21,6 +21,7 @@ export interface VersionChange {
   fields?: VersionEdit['fields'];
   /** The new text, and the one that the editor held before it. */
   text?: { now: Writing; before: Writing };
+  ink?: VersionEdit['ink'];
 }
 
 /** Outlives the editor, so that a failed save is still retried after the comic has moved on. */
@@ -115,11 +116,11 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
     change(bitId, fields, changes) {
       const unsaved = bits.get(bitId) ?? {};
       bits.set(bitId, unsaved);
-      const versions = changes.map(({ id, fields = {}, text }) => {
+      const versions = changes.map(({ id, fields = {}, text, ink }) => {
         // A text that is still waiting never reaches the database, so it needs no fingerprint.
         const follows = unsaved.waiting?.versions.some((edit) => edit.id === id && edit.writing);
         const replaces = text && !follows ? [fingerprintOf(text.before)] : [];
-        return { id, fields, writing: text?.now, replaces };
+        return { id, fields, writing: text?.now, replaces, ink };
       });
       const edit = { bitId, number: ++latestNumber, fields, versions };
       unsaved.waiting = mergeEdits(unsaved.waiting, edit);

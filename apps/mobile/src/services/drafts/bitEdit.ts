@@ -1,4 +1,6 @@
+import { mergeInk } from '@notebook/domain/drawing/strokes';
 import { bitSchema } from '@notebook/domain/records/bit';
+import { strokeSchema } from '@notebook/domain/records/drawing';
 import { count, id } from '@notebook/domain/records/fields';
 import { versionSchema, writingSchema } from '@notebook/domain/records/version';
 import * as v from 'valibot';
@@ -14,6 +16,7 @@ const versionEditSchema = v.object({
   writing: v.optional(writingSchema),
   /** Fingerprints of the texts that `writing` may replace: those that the editor has seen. */
   replaces: v.array(v.string()),
+  ink: v.optional(v.object({ added: v.array(strokeSchema), erased: v.array(strokeSchema) })),
 });
 export type VersionEdit = v.InferOutput<typeof versionEditSchema>;
 
@@ -45,6 +48,10 @@ export function mergeEdits(earlier: BitEdit | undefined, later: BitEdit): BitEdi
       fields: { ...before?.fields, ...version.fields },
       writing: version.writing ?? before?.writing,
       replaces: [...new Set([...(before?.replaces ?? []), ...version.replaces])],
+      ink:
+        before?.ink && version.ink
+          ? mergeInk(before.ink, version.ink)
+          : (version.ink ?? before?.ink),
     });
   }
   const fields = { ...earlier.fields, ...later.fields };

@@ -1,3 +1,4 @@
+import { applyInk } from '@notebook/domain/drawing/strokes';
 import type { Version } from '@notebook/domain/records/version';
 import { copyName, FIRST_VERSION_NAME } from '@notebook/domain/versions/versionName';
 import {
@@ -37,6 +38,8 @@ export async function saveBitEdit(tx: Transaction, edit: BitEdit): Promise<void>
   const latest = Math.max(number, Number((await tx.meta(LATEST_EDIT_KEY)) ?? 0));
   const ids = versions.map(({ id }) => id);
   const storedVersions = await tx.getMany('version', ids);
+  const drawnIds = versions.flatMap(({ id, ink }) => (ink ? id : []));
+  const drawings = drawnIds.length > 0 ? await tx.getMany('drawing', drawnIds) : undefined;
   const bit =
     (await tx.get('bit', bitId)) ?? createBit(tx, { id: bitId }, { id: ids[0] ?? tx.newId() }).bit;
 
@@ -54,8 +57,12 @@ export async function saveBitEdit(tx: Transaction, edit: BitEdit): Promise<void>
       ...version.fields,
       ...version.writing,
       // Writing in a version that was deleted elsewhere brings it back.
-      ...(version.writing && { deleted: false }),
+      ...((version.writing ?? version.ink) && { deleted: false }),
     });
+    if (version.ink) {
+      const strokes = applyInk(drawings?.get(version.id)?.strokes ?? [], version.ink);
+      tx.put('drawing', { id: version.id, bitId, strokes });
+    }
   }
   const onlyFiled =
     versions.length === 0 &&

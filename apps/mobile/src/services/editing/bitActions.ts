@@ -44,6 +44,9 @@ export async function discardIfEmpty(tx: Transaction, bitId: string): Promise<vo
   const [version, ...others] = await tx.referring('version', [bitId], { withDeleted: true });
   if (!version || others.length > 0 || !isBlank(version) || version.targetSec !== null) return;
   if ((await tx.referring('set', [bitId], { withDeleted: true })).length > 0) return;
+  const drawing = await tx.get('drawing', version.id);
+  if (drawing?.strokes.length) return;
+  if (drawing) tx.destroy('drawing', drawing.id);
   tx.destroy('version', version.id);
   tx.destroy('bit', bitId);
 }

@@ -1,3 +1,4 @@
+import type { InkChange } from '@notebook/domain/drawing/strokes';
 import type { Writing } from '@notebook/domain/records/version';
 import { copyName, nextVersionName } from '@notebook/domain/versions/versionName';
 import {
@@ -10,6 +11,7 @@ import type { VersionChange } from '../drafts/autosave';
 import type { BitFields } from '../drafts/bitEdit';
 import type { Services } from '../services';
 import { discardIfEmpty } from './bitActions';
+import { createBitDrawings } from './bitDrawings';
 import {
   blankBit,
   readOpenBit,
@@ -50,6 +52,7 @@ export function createBitSession(
   const pages = new Map<string, Page>();
   /** What the editor holds under each key. On phones it can still report on a page that is gone. */
   const held = new Map<string, { versionId: string; writing: Writing }>();
+  const drawings = createBitDrawings();
   let bit: OpenBit | undefined;
   let pagesTurned = 0;
   let isStored = false;
@@ -98,10 +101,13 @@ export function createBitSession(
     publish();
   }
 
-  async function load() {
+  async function load(withDrawings = true) {
     try {
-      const stored = await notebook.read((db) => readOpenBit(db, bitId));
+      const [stored, drawn] = await notebook.read((db) =>
+        Promise.all([readOpenBit(db, bitId), withDrawings && db.referring('drawing', [bitId])]),
+      );
       const unsaved = autosave.unsaved(bitId);
+      if (drawn) drawings.show(drawn, unsaved);
       if (stored) {
         isStored = true;
         show(stored);
@@ -140,15 +146,21 @@ export function createBitSession(
     // Another device's clock may be ahead, and the new version still belongs last.
     const createdAt = Math.max(now(), ...versions.map((version) => version.createdAt + 1));
     const text = { now: copyOfWriting(writing(shown.id), newId), before: BLANK_WRITING };
+    const added = drawings.strokes(shown.id);
+    const ink = added.length > 0 ? { added, erased: [] } : undefined;
     shownId = newId();
-    changeAndShow({}, [{ id: shownId, fields: { ...describe(shown, names), createdAt }, text }]);
+    if (ink) drawings.draw(shownId, ink);
+    changeAndShow({}, [
+      { id: shownId, fields: { ...describe(shown, names), createdAt }, text, ink },
+    ]);
   }
 
   return {
     bitId,
     state: () => state,
     writing,
-    reload: load,
+    strokes: drawings.strokes,
+    reload: () => load(),
     subscribe(listener: () => void) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
@@ -157,7 +169,8 @@ export function createBitSession(
     open() {
       void load();
       const stop = notebook.onChange((kinds) => {
-        if (kinds.includes('bit') || kinds.includes('version')) void load();
+        const isRedrawn = kinds.includes('drawing');
+        if (isRedrawn || kinds.includes('bit') || kinds.includes('version')) void load(isRedrawn);
       });
       return async () => {
         stop();
@@ -182,6 +195,11 @@ export function createBitSession(
       change({}, [{ id: versionId, text: { now: next, before: before.writing } }]);
       if (pages.get(versionId)?.key !== pageKey) turnPage(versionId, next);
       else pages.set(versionId, { key: pageKey, writing: next });
+      publish();
+    },
+    draw(versionId: string, ink: InkChange) {
+      drawings.draw(versionId, ink);
+      change({}, [{ id: versionId, ink }]);
       publish();
     },
     editBit: (fields: BitFields) => changeAndShow(fields),
