@@ -1,4 +1,7 @@
 import fc from 'fast-check';
+import { checkArchive } from '@/services/archive/checkArchive';
+import { exportArchive } from '@/services/archive/exportArchive';
+import { restoreArchive } from '@/services/archive/restoreArchive';
 import { countUnsent } from '@/services/db/syncState';
 import { createBit } from '@/services/material/createBit';
 import { memoryPlace } from '@/test-utils/memoryCloud';
@@ -8,7 +11,7 @@ import { syncOnce } from '../syncOnce';
 const RUNS = Number(process.env.SYNC_SEEDS ?? 20);
 
 const ACTIONS = [
-  ...['write', 'write', 'write', 'note', 'capture', 'trash', 'skew'],
+  ...['write', 'write', 'write', 'note', 'capture', 'trash', 'skew', 'export', 'restore'],
   ...['sync', 'sync', 'sync', 'crash', 'deliver', 'deliver', 'deliver', 'tear'],
 ];
 const step = fc.record({
@@ -20,11 +23,29 @@ const step = fc.record({
 const recordsOf = ({ driver }) =>
   driver.all('SELECT kind, id, stamp, deleted, data FROM records ORDER BY kind, id', []);
 
+const onProgress = () => undefined;
+
+/** The archive's data, without the zip around it. */
+async function archiveOf(device) {
+  const parts = [];
+  const packZip = (_name, { writeData }) => writeData(async (bytes) => parts.push(bytes));
+  await exportArchive(device, { appVersion: '0', onProgress, packZip });
+  const data = Buffer.concat(parts);
+  const entries = [{ path: 'data.json', size: data.length }];
+  return { bytes: data.length, entries, read: () => (append) => append(data) };
+}
+
+async function restore(device, zip) {
+  const checked = await checkArchive(device.notebook, zip, onProgress);
+  await restoreArchive(device, checked, { replaceNewer: false, onProgress });
+}
+
 /** Each device sees its own copy of the folder. Files reach the others late, torn or twice. */
 async function simulate(steps) {
   const devices = [await testDevice(), await testDevice(), await testDevice()];
   const folders = devices.map(() => new Map());
   const uploaded = new Map();
+  const archives = [];
   const written = [];
   const newWord = () => written[written.push(`w${written.length}w`) - 1];
 
@@ -71,6 +92,8 @@ async function simulate(steps) {
     if (action === 'trash') await change(oneOf(['bit', 'version']), { deleted: true });
     if (action === 'capture') await capture(devices[who]);
     if (action === 'skew') clock.now += (pick - 500) * 3_600_000;
+    if (action === 'export') archives.push(await archiveOf(devices[who]));
+    if (action === 'restore' && archives.length > 0) await restore(devices[who], oneOf(archives));
     if (action === 'sync') await sync(who);
     if (action === 'deliver') folders[who].set(name, bytes);
     if (action === 'tear' && !folders[who].has(name)) folders[who].set(name, bytes.slice(0, 30));
