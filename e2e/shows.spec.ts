@@ -22,7 +22,7 @@ test(
     await row(page, 'bit-row', 'I run').click();
     await byId(page, 'bit-body').click();
     await page.keyboard.press('End');
-    for (const _letter of 'fridge') await page.keyboard.press('Shift+ArrowLeft');
+    for (let left = 'fridge'.length; left > 0; left--) await page.keyboard.press('Shift+ArrowLeft');
     await byId(page, 'alternates-open').click();
     await byId(page, 'alternate-add').click();
     await byId(page, 'alternate-text').nth(1).fill('piano');
