@@ -10,16 +10,17 @@ const ROOM_HOPS = 200;
 const OVER_QUIET_MIN_DB = 8;
 const UNDER_LOUD_MAX_DB = 30;
 /** Speech dips and changes colour with each syllable. A crowd does neither. */
-const WAVER_MAX_DB = 3.5;
+const WAVER_MAX_DB = 3.9;
 /** Mid over low. Voices, boos and oohs are darker. */
-const OPENNESS_MIN_DB = 0;
+const OPENNESS_MIN_DB = -1.5;
 /** High over mid. Applause is brighter. */
 const BRIGHTNESS_MAX_DB = -2.5;
 /** What a laugh may miss the three limits above by, as it swells and dies away. */
-const SLACK = { waverDb: 0.5, opennessDb: 4, brightnessDb: 1 };
+const SLACK = { waverDb: 0.5, opennessDb: 3, brightnessDb: 1 };
 /** One lucky window is not a laugh. */
 const CLEAR_WINDOWS_MIN = 2;
 
+const ONSET_UNDER_DB = 6;
 /** A laugh that catches its breath for this long is still one laugh. */
 const GAP_MAX_MS = 400;
 /** Anything as steady for longer is the room: a fan, or a bar full of talk. */
@@ -53,6 +54,12 @@ function judge(window: Bands[], room: number[]) {
   const clear =
     waver <= WAVER_MAX_DB && openness >= OPENNESS_MIN_DB && brightness <= BRIGHTNESS_MAX_DB;
   return { overQuiet, clear };
+}
+
+/** How many frames of a laugh's first window are still the pause before it. */
+function leadInOf(window: Bands[]): number {
+  const level = mean(window.slice(WINDOW_FRAMES / 2).map(({ mid }) => mid));
+  return window.findIndex(({ mid }) => mid >= level - ONSET_UNDER_DB);
 }
 
 interface Run {
@@ -99,7 +106,9 @@ export function createLaughDetector() {
     }
     run.endMs = frames * FRAME_MS;
     run.overQuiet = Math.max(run.overQuiet, verdict.overQuiet);
-    if (verdict.clear) run.clearWindows++;
+    if (verdict.clear && run.clearWindows++ === 0) {
+      run.startMs = startMs + leadInOf(window) * FRAME_MS;
+    }
   }
 
   return { push, finish: (): Laugh[] => [...laughs, ...(run ? laughOf(run) : [])] };
