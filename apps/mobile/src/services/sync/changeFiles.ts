@@ -1,15 +1,17 @@
 import { parseEnvelope, type Envelope } from '@notebook/domain/records/envelope';
 import { changesFileName, type SyncFile } from '@notebook/domain/sync/fileNames';
 import * as v from 'valibot';
+import { groupBy, inChunks } from '@/utils/collections';
 import { hashOf, readWhole } from '../cloud/hash';
 import type { Bytes, CloudPlace } from '../cloud/place';
 import { DEVICE_KEY, type Notebook } from '../db/notebook';
 import { readUnsent, rememberFile } from '../db/syncState';
 import { applyRecords } from './applyRecords';
 
-/** One transaction's worth: small enough that a save never waits long behind it. */
 const FILE_MAX_RECORDS = 1_000;
 const FILE_MAX_CHARS = 2_000_000;
+/** Each commit rewrites much of the indexes, but a save has to wait behind a larger one. */
+const FULL_FILES_PER_WRITE = 4;
 
 export type ChangesFile = Extract<SyncFile, { type: 'changes' }>;
 
@@ -39,10 +41,14 @@ export async function pull(
   async function applyBatch() {
     await notebook.write(async (tx) => {
       if ((await tx.meta(DEVICE_KEY)) !== device) throw new Error('The library was erased.');
-      await applyRecords(
-        tx,
+      const byRecord = groupBy(
         batch.flatMap(({ records }) => records),
+        ({ id }) => id,
       );
+      // In steps, so that the screen can draw between them.
+      for (const step of inChunks([...byRecord.values()], FILE_MAX_RECORDS)) {
+        await applyRecords(tx, step.flat());
+      }
       for (const { name, records } of batch) await rememberFile(tx, name, records);
     });
     batch = [];
@@ -58,7 +64,7 @@ export async function pull(
     }
     batch.push({ name: file.name, records });
     batchSize += Math.max(records.length / FILE_MAX_RECORDS, bytes.length / FILE_MAX_CHARS);
-    if (batchSize >= 1) await applyBatch();
+    if (batchSize >= FULL_FILES_PER_WRITE) await applyBatch();
   }
   if (batch.length > 0) await applyBatch();
   return unread;
