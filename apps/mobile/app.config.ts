@@ -3,6 +3,8 @@ import { version } from './package.json';
 
 const APP_ID = 'app.comedyset.notebook';
 const NIGHT = '#0E0D10';
+const MICROPHONE_USE = 'Records your shows and practice runs.';
+const CAMERA_USE = 'Films your shows, and photographs pages that you import.';
 
 const config: ExpoConfig = {
   name: 'Comedy Set Notebook',
@@ -49,6 +51,20 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
     ['expo-sqlite', { enableFTS: true }],
     'expo-localization',
+    ['expo-audio', { microphonePermission: MICROPHONE_USE, enableBackgroundRecording: true }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_USE,
+        microphonePermission: MICROPHONE_USE,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-video', { supportsBackgroundPlayback: true }],
+    [
+      'expo-media-library',
+      { savePhotosPermission: 'Saves the videos that you export.', granularPermissions: [] },
+    ],
     [
       'expo-speech-recognition',
       {

@@ -6,11 +6,14 @@ import { createDraftStore, type DraftStorage } from './drafts/draftStore';
 import { createHearingRunner } from './hearing/runner';
 import type { MediaStore } from './media/mediaStore';
 import { recoverNotes } from './drafts/notesDraft';
+import { createRecorder } from './recording/recorder';
 import type { Services } from './services';
 import { createSharingRunner } from './sharing/runner';
 import { readClocks } from './stage/readClocks';
 import { createStage } from './stage/stage';
 import { createSyncRunner } from './sync/runner';
+
+const loadEquipment = async () => (await import('./recording/equipment')).equipment;
 
 export async function createServices(
   driver: SqlDriver,
@@ -23,6 +26,7 @@ export async function createServices(
   const autosave = await startAutosave(notebook, drafts);
   await recoverNotes({ notebook, drafts });
   const stage = createStage(drafts, () => readClocks(environment.now));
+  const recorder = createRecorder({ ...environment, notebook, drafts, media }, loadEquipment);
   async function erase() {
     void autosave.flush();
     await notebook.erase();
@@ -31,6 +35,7 @@ export async function createServices(
     await media.clear();
   }
   async function close() {
+    await recorder.close();
     await autosave.flush();
     autosave.stop();
     await notebook.close();
@@ -41,6 +46,7 @@ export async function createServices(
     drafts,
     autosave,
     stage,
+    recorder,
     notebook: { ...notebook, erase, close },
   };
   return {

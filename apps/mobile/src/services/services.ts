@@ -6,6 +6,7 @@ import type { DraftStore } from './drafts/draftStore';
 import type { Hearing } from './hearing/hearing';
 import type { HearingRunner } from './hearing/runner';
 import type { MediaStore } from './media/mediaStore';
+import type { Recorder } from './recording/recorder';
 import type { SharingRunner } from './sharing/runner';
 import type { Stage } from './stage/stage';
 import type { SyncRunner } from './sync/runner';
@@ -14,6 +15,7 @@ import type { SyncRunner } from './sync/runner';
 export interface Services extends Environment {
   notebook: Notebook;
   media: MediaStore;
+  recorder: Recorder;
   drafts: DraftStore;
   autosave: Autosave;
   stage: Stage;

@@ -71,3 +71,6 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
   () => ({}),
 );
+
+jest.mock('expo-audio', () => jest.requireActual('./playerMocks').audio);
+jest.mock('expo-video', () => jest.requireActual('./playerMocks').video);

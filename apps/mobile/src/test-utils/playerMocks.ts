@@ -1,5 +1,10 @@
 // Players that never load. Playback itself is checked in a browser.
-const silent = { playing: false, status: 'idle', currentTime: 0, addListener: () => ({ remove() {} }) };
+const silent = {
+  playing: false,
+  status: 'idle',
+  currentTime: 0,
+  addListener: () => ({ remove() {} }),
+};
 
 export const audio = {
   useAudioPlayer: () => silent,

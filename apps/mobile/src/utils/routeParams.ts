@@ -17,6 +17,8 @@ export type RouteParams = {
   Inbox: undefined;
   Share: { as: 'bit' | 'pitch' | 'set' | 'recording'; itemId: string; versionId?: string };
   SharedItem: { shareId: string; invitation?: string };
+  Recordings: undefined;
+  Recording: { recordingId: string; atMs?: number };
   Settings: undefined;
   Trash: undefined;
 };

@@ -1,4 +1,9 @@
-import { isMarked, laughsPerMinute, laughsWithin, withLaughAt } from '@notebook/domain/recordings/markers';
+import {
+  isMarked,
+  laughsPerMinute,
+  laughsWithin,
+  withLaughAt,
+} from '@notebook/domain/recordings/markers';
 import type { Stretch } from '@notebook/domain/recordings/trim';
 import type { Laugh, Recording } from '@notebook/domain/records/recording';
 import { memo, useMemo } from 'react';
@@ -44,8 +49,23 @@ const Markers = memo(function Markers({ recordingId, laughs, onLaugh }: MarkersP
         const clock = timeText(laugh.atMs);
         return (
           <View style={styles.marker}>
-            <Button compact variant="quiet" tone="good" icon="play" label={clock} aria-label={t('laughs.jump', { clock })} testID="laugh-marker" onPress={() => onLaugh(laugh)} />
-            <IconButton icon="close" tone="second" label={t('laughs.remove', { clock })} testID="laugh-remove" onPress={() => remove(laugh)} />
+            <Button
+              compact
+              variant="quiet"
+              tone="good"
+              icon="play"
+              label={clock}
+              aria-label={t('laughs.jump', { clock })}
+              testID="laugh-marker"
+              onPress={() => onLaugh(laugh)}
+            />
+            <IconButton
+              icon="close"
+              tone="second"
+              label={t('laughs.remove', { clock })}
+              testID="laugh-remove"
+              onPress={() => remove(laugh)}
+            />
           </View>
         );
       }}
@@ -69,7 +89,9 @@ export function LaughSection({ recording, part, positionMs, onLaugh }: LaughSect
   const add = () =>
     void attempt(() =>
       notebook.write((tx) =>
-        tx.patch('recording', [recording.id], (stored) => ({ laughs: withLaughAt(stored.laughs, positionMs) })),
+        tx.patch('recording', [recording.id], (stored) => ({
+          laughs: withLaughAt(stored.laughs, positionMs),
+        })),
       ),
     );
   return (
@@ -78,13 +100,23 @@ export function LaughSection({ recording, part, positionMs, onLaugh }: LaughSect
       figures={`${laughs.length} · ${t('laughs.rate', { rate: laughsPerMinute(laughs, part) })}`}
       testID="laugh-rate"
       action={
-        <Button compact variant="neutral" icon="add" label={t('laughs.add')} disabled={outside || isMarked(recording.laughs, positionMs)} testID="laugh-add" onPress={add} />
+        <Button
+          compact
+          variant="neutral"
+          icon="add"
+          label={t('laughs.add')}
+          disabled={outside || isMarked(recording.laughs, positionMs)}
+          testID="laugh-add"
+          onPress={add}
+        />
       }
     >
       {laughs.length > 0 ? (
         <Markers recordingId={recording.id} laughs={laughs} onLaugh={onLaugh} />
       ) : (
-        <AppText tone="second">{t(recording.peaks === null ? 'laughs.listening' : 'laughs.none')}</AppText>
+        <AppText tone="second">
+          {t(recording.peaks === null ? 'laughs.listening' : 'laughs.none')}
+        </AppText>
       )}
     </PlayerSection>
   );

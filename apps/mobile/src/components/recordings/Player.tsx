@@ -24,7 +24,13 @@ export interface PlayerProps {
   atMs?: number;
 }
 
-export function Player({ recording, uri, atMs, engine, picture }: PlayerProps & { engine: Engine; picture?: ReactNode }) {
+export function Player({
+  recording,
+  uri,
+  atMs,
+  engine,
+  picture,
+}: PlayerProps & { engine: Engine; picture?: ReactNode }) {
   const { t } = useTranslation('recordings');
   const { durationMs } = recording;
   const { positionMs, playing, failed } = engine;
@@ -41,7 +47,11 @@ export function Player({ recording, uri, atMs, engine, picture }: PlayerProps & 
     <Screen
       scroll
       header={<PlayerHeader recording={recording} />}
-      footer={playable && <TransportBar {...{ playing, positionMs, durationMs }} onToggle={toggle} onSeek={seek} />}
+      footer={
+        playable && (
+          <TransportBar {...{ playing, positionMs, durationMs }} onToggle={toggle} onSeek={seek} />
+        )
+      }
       testID="player"
     >
       <View>
@@ -55,7 +65,12 @@ export function Player({ recording, uri, atMs, engine, picture }: PlayerProps & 
       {uri === null && <Notice tone="caution" message={t('player.elsewhere')} />}
       {uri !== null && failed && <Notice tone="bad" message={t('player.failed')} />}
       {playable && picture}
-      <Waveform {...{ recording, part, positionMs }} onSeek={seek} onLaugh={hear} onTrim={trimming.move} />
+      <Waveform
+        {...{ recording, part, positionMs }}
+        onSeek={seek}
+        onLaugh={hear}
+        onTrim={trimming.move}
+      />
       <LaughSection {...{ recording, part, positionMs }} onLaugh={hear} />
       <TrimSection {...{ recording, positionMs }} {...trimming} hasFile={uri !== null} />
     </Screen>

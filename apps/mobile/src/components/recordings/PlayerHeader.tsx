@@ -29,15 +29,28 @@ export const PlayerHeader = memo(function PlayerHeader({ recording }: { recordin
       destructive: true,
     });
     if (!accepted) return;
-    const trash = () => notebook.undoable((tx) => tx.patch('recording', [recording.id], { deleted: true }));
+    const trash = () =>
+      notebook.undoable((tx) => tx.patch('recording', [recording.id], { deleted: true }));
     if (await undoable(t('player.deleted', { name }), trash)) navigation.goBack();
   }
 
   return (
     <>
       <PushedHeader title={t('one')}>
-        <IconButton icon="pencil-outline" variant="chip" label={t('player.rename')} testID="recording-rename" onPress={() => setRenaming(true)} />
-        <IconButton icon="trash-outline" variant="chip" label={t('player.delete')} testID="recording-delete" onPress={remove} />
+        <IconButton
+          icon="pencil-outline"
+          variant="chip"
+          label={t('player.rename')}
+          testID="recording-rename"
+          onPress={() => setRenaming(true)}
+        />
+        <IconButton
+          icon="trash-outline"
+          variant="chip"
+          label={t('player.delete')}
+          testID="recording-delete"
+          onPress={remove}
+        />
       </PushedHeader>
       <PromptSheet
         open={renaming}
@@ -46,7 +59,9 @@ export const PlayerHeader = memo(function PlayerHeader({ recording }: { recordin
         label={t('player.name')}
         initialValue={name}
         maxLength={TITLE_MAX_CHARS}
-        onSubmit={(typed) => notebook.write((tx) => tx.patch('recording', [recording.id], { name: typed }))}
+        onSubmit={(typed) =>
+          notebook.write((tx) => tx.patch('recording', [recording.id], { name: typed }))
+        }
       />
     </>
   );

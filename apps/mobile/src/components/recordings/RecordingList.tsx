@@ -10,7 +10,11 @@ import { UnsavedTakes } from './UnsavedTakes';
 /** The recordings of a show or a practice, in the order they were made. Nothing if it has none. */
 export function RecordingList({ ids }: { ids: string[] }) {
   const { t } = useTranslation('recordings');
-  const { currentData: rows = [], error, refetch } = useRecordingRowsQuery(ids, { skip: ids.length === 0 });
+  const {
+    currentData: rows = [],
+    error,
+    refetch,
+  } = useRecordingRowsQuery(ids, { skip: ids.length === 0 });
   if (error) return <QueryError error={error} onRetry={refetch} />;
   return (
     <>

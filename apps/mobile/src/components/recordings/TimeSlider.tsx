@@ -68,7 +68,9 @@ export function TimeSlider(props: TimeSliderProps) {
       aria-valuenow={Math.floor(valueMs / 1_000)}
       aria-valuetext={timeText(valueMs)}
       accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      onAccessibilityAction={({ nativeEvent }) =>
+        step(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={take}

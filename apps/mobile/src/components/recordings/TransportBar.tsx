@@ -15,7 +15,13 @@ interface TransportBarProps extends Pick<Engine, 'playing' | 'positionMs'> {
   onSeek: (toMs: number) => void;
 }
 
-export function TransportBar({ playing, positionMs, durationMs, onToggle, onSeek }: TransportBarProps) {
+export function TransportBar({
+  playing,
+  positionMs,
+  durationMs,
+  onToggle,
+  onSeek,
+}: TransportBarProps) {
   const { t } = useTranslation('recordings');
   const skip = (direction: 'back' | 'forward') => (
     <IconButton
@@ -31,7 +37,14 @@ export function TransportBar({ playing, positionMs, durationMs, onToggle, onSeek
         {t('player.of', { position: timeText(positionMs), length: timeText(durationMs) })}
       </AppText>
       {skip('back')}
-      <Button variant="main" icon={playing ? 'pause' : 'play'} label={t(playing ? 'player.pause' : 'player.play')} testID="player-toggle" onPress={onToggle} style={styles.toggle} />
+      <Button
+        variant="main"
+        icon={playing ? 'pause' : 'play'}
+        label={t(playing ? 'player.pause' : 'player.play')}
+        testID="player-toggle"
+        onPress={onToggle}
+        style={styles.toggle}
+      />
       {skip('forward')}
     </View>
   );

@@ -23,7 +23,15 @@ interface TrimSectionProps extends ReturnType<typeof useTrim> {
   hasFile: boolean;
 }
 
-export function TrimSection({ recording, positionMs, hasFile, trim, part, move, reset }: TrimSectionProps) {
+export function TrimSection({
+  recording,
+  positionMs,
+  hasFile,
+  trim,
+  part,
+  move,
+  reset,
+}: TrimSectionProps) {
   const { t } = useTranslation('recordings');
   const toast = useToast();
   const [choosing, setChoosing] = useState(false);
@@ -60,13 +68,42 @@ export function TrimSection({ recording, positionMs, hasFile, trim, part, move, 
       title={t('trim.title')}
       figures={figures}
       testID="trim-kept"
-      action={isTrimmed(trim) && <Button compact variant="quiet" label={t('trim.reset')} testID="trim-reset" onPress={reset} />}
+      action={
+        isTrimmed(trim) && (
+          <Button
+            compact
+            variant="quiet"
+            label={t('trim.reset')}
+            testID="trim-reset"
+            onPress={reset}
+          />
+        )
+      }
     >
       <View style={styles.buttons}>
         {(['start', 'end'] as const).map((edge) => (
-          <Button key={edge} compact variant="neutral" label={t(`trim.${edge}Here`)} disabled={!hasFile} testID={`trim-${edge}-here`} onPress={() => move(edge, positionMs)} style={styles.button} />
+          <Button
+            key={edge}
+            compact
+            variant="neutral"
+            label={t(`trim.${edge}Here`)}
+            disabled={!hasFile}
+            testID={`trim-${edge}-here`}
+            onPress={() => move(edge, positionMs)}
+            style={styles.button}
+          />
         ))}
-        <Button compact variant="filled" icon="share-outline" label={t('export.title')} busy={progress !== null} disabled={!hasFile} testID="recording-export" onPress={() => (recording.kind === 'audio' ? void send('audio') : setChoosing(true))} style={styles.button} />
+        <Button
+          compact
+          variant="filled"
+          icon="share-outline"
+          label={t('export.title')}
+          busy={progress !== null}
+          disabled={!hasFile}
+          testID="recording-export"
+          onPress={() => (recording.kind === 'audio' ? void send('audio') : setChoosing(true))}
+          style={styles.button}
+        />
       </View>
       {progress !== null && <ProgressBar label={t('export.working')} value={progress} />}
       {failure && <Notice tone="bad" message={failure} onDismiss={() => setFailure(null)} />}
@@ -76,9 +113,23 @@ export function TrimSection({ recording, positionMs, hasFile, trim, part, move, 
         title={t('export.title')}
         subtitle={figures}
         items={[
-          { label: t('export.video'), icon: 'videocam-outline', testID: 'export-video', onPress: () => void send('video') },
-          { label: t('export.audio'), icon: 'mic-outline', testID: 'export-audio', onPress: () => void send('audio') },
-          HAS_PHOTO_LIBRARY && { label: t('export.library'), icon: 'images-outline', onPress: () => void send('video', 'library') },
+          {
+            label: t('export.video'),
+            icon: 'videocam-outline',
+            testID: 'export-video',
+            onPress: () => void send('video'),
+          },
+          {
+            label: t('export.audio'),
+            icon: 'mic-outline',
+            testID: 'export-audio',
+            onPress: () => void send('audio'),
+          },
+          HAS_PHOTO_LIBRARY && {
+            label: t('export.library'),
+            icon: 'images-outline',
+            onPress: () => void send('video', 'library'),
+          },
         ]}
       />
     </PlayerSection>

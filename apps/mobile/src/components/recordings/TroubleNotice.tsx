@@ -19,14 +19,24 @@ export function TroubleNotice({ trouble, onDismiss }: TroubleNoticeProps) {
 
   function sentences() {
     if (trouble.type !== 'blocked') {
-      return [t(`trouble.${trouble.type}`, { cause: trouble.error ? mediaFailureCause(trouble.error) : '' })];
+      return [
+        t(`trouble.${trouble.type}`, {
+          cause: trouble.error ? mediaFailureCause(trouble.error) : '',
+        }),
+      ];
     }
     if (camera && camera === microphone) return [t(`trouble.${camera}.both`)];
-    return [camera && t(`trouble.${camera}.camera`), microphone && t(`trouble.${microphone}.microphone`)];
+    return [
+      camera && t(`trouble.${camera}.camera`),
+      microphone && t(`trouble.${microphone}.microphone`),
+    ];
   }
 
   const advice = denied && !CAN_OPEN_SETTINGS && t('trouble.allowInBrowser');
-  const openSettings = { label: t('trouble.openSettings'), onPress: () => void Linking.openSettings() };
+  const openSettings = {
+    label: t('trouble.openSettings'),
+    onPress: () => void Linking.openSettings(),
+  };
   return (
     <Notice
       tone="caution"

@@ -13,7 +13,13 @@ export function VideoPlayer(props: PlayerProps) {
   const caption = captionAt(recording.transcript, engine.positionMs);
   const picture = (
     <View style={styles.frame}>
-      <VideoView player={engine.player} nativeControls={false} playsInline contentFit="contain" style={styles.video} />
+      <VideoView
+        player={engine.player}
+        nativeControls={false}
+        playsInline
+        contentFit="contain"
+        style={styles.video}
+      />
       {!!caption && (
         <AppText variant="label" testID="player-caption" style={styles.caption}>
           {caption}
@@ -26,7 +32,14 @@ export function VideoPlayer(props: PlayerProps) {
 
 // Video has a black surround and white captions in either theme.
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 16 / 9, maxHeight: 320, borderRadius: CORNER.card, overflow: 'hidden', backgroundColor: 'black' },
+  frame: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    maxHeight: 320,
+    borderRadius: CORNER.card,
+    overflow: 'hidden',
+    backgroundColor: 'black',
+  },
   video: { width: '100%', height: '100%' },
   caption: {
     position: 'absolute',

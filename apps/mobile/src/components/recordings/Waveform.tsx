@@ -36,10 +36,12 @@ export function Waveform({ recording, part, positionMs, onSeek, onLaugh, onTrim 
 
   const bars = useMemo(
     () =>
-      resamplePeaks(unpackPeaks(peaks || '0'), Math.floor(width / BAR_STEP_PT)).map((level, index) => {
-        const height = Math.max(1, Math.round(level * (HEIGHT_PT - 8)));
-        return `M${(index + 0.5) * BAR_STEP_PT} ${(HEIGHT_PT - height) / 2}v${height}`;
-      }),
+      resamplePeaks(unpackPeaks(peaks || '0'), Math.floor(width / BAR_STEP_PT)).map(
+        (level, index) => {
+          const height = Math.max(1, Math.round(level * (HEIGHT_PT - 8)));
+          return `M${(index + 0.5) * BAR_STEP_PT} ${(HEIGHT_PT - height) / 2}v${height}`;
+        },
+      ),
     [peaks, width],
   );
   const between = (fromMs: number, toMs: number) =>
@@ -51,7 +53,8 @@ export function Waveform({ recording, part, positionMs, onSeek, onLaugh, onTrim 
     { d: between(playedMs, part.endMs), stroke: colors.textQuiet },
   ];
   const pins = laughs.map(
-    ({ atMs }) => `M${xOf(atMs) + (TARGET_PT - PIN_PT) / 2} ${TARGET_PT - PIN_PT - 4}h${PIN_PT}l${-PIN_PT / 2} ${PIN_PT}z`,
+    ({ atMs }) =>
+      `M${xOf(atMs) + (TARGET_PT - PIN_PT) / 2} ${TARGET_PT - PIN_PT - 4}h${PIN_PT}l${-PIN_PT / 2} ${PIN_PT}z`,
   );
 
   return (
@@ -101,11 +104,18 @@ export function Waveform({ recording, part, positionMs, onSeek, onLaugh, onTrim 
             maxMs={durationMs}
             msPerPt={msPerPt}
             onChange={(toMs, settled) => onTrim(edge, toMs, settled)}
-            style={[styles.handle, { left: xOf(part[`${edge}Ms`]), top: edge === 'start' ? 0 : TARGET_PT }]}
+            style={[
+              styles.handle,
+              { left: xOf(part[`${edge}Ms`]), top: edge === 'start' ? 0 : TARGET_PT },
+            ]}
             testID={`trim-${edge}`}
           >
             <View style={styles.grip}>
-              <Icon name={edge === 'start' ? 'chevron-forward' : 'chevron-back'} size={14} tone="onAccent" />
+              <Icon
+                name={edge === 'start' ? 'chevron-forward' : 'chevron-back'}
+                size={14}
+                tone="onAccent"
+              />
             </View>
           </TimeSlider>
         ))}

@@ -25,4 +25,6 @@ export function recordingFigures(recording: Trimmed & Pick<Recording, 'source' |
 
 /** Why a recorder or an export failed. Only a full disk is the storage's doing. */
 export const mediaFailureCause = (error: unknown) =>
-  error instanceof Error && storageFailureOf(error) !== 'full' ? error.message : failureCause(error);
+  error instanceof Error && storageFailureOf(error) !== 'full'
+    ? error.message
+    : failureCause(error);

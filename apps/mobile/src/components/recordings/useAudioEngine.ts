@@ -14,7 +14,11 @@ export function useAudioEngine({ uri, title }: EngineProps): Engine {
       shouldPlayInBackground: true,
       interruptionMode: 'doNotMix',
     });
-    player.setActiveForLockScreen(true, { title }, { showSeekBackward: true, showSeekForward: true });
+    player.setActiveForLockScreen(
+      true,
+      { title },
+      { showSeekBackward: true, showSeekForward: true },
+    );
     player.play();
   }
 

@@ -14,20 +14,26 @@ export function useTrim(recording: Recording) {
   const [draft, setDraft] = useState<{ trim: Trimmed; stored: boolean } | null>(null);
   if (draft?.stored && same(draft.trim, recording)) setDraft(null);
   const { durationMs, trimStartMs, trimEndMs } = draft?.trim ?? recording;
-  const trim = useMemo(() => ({ durationMs, trimStartMs, trimEndMs }), [durationMs, trimStartMs, trimEndMs]);
+  const trim = useMemo(
+    () => ({ durationMs, trimStartMs, trimEndMs }),
+    [durationMs, trimStartMs, trimEndMs],
+  );
   const part = useMemo(() => keptPart(trim), [trim]);
 
   async function change(next: Trimmed, settled: boolean) {
     setDraft({ trim: next, stored: false });
     if (!settled) return;
-    const { ok } = await attempt(() => notebook.write((tx) => tx.patch('recording', [recording.id], next)));
+    const { ok } = await attempt(() =>
+      notebook.write((tx) => tx.patch('recording', [recording.id], next)),
+    );
     setDraft((now) => (now?.trim !== next ? now : ok ? { trim: next, stored: true } : null));
   }
 
   return {
     trim,
     part,
-    move: (edge: TrimEdge, toMs: number, settled = true) => void change(trimTo(trim, edge, toMs), settled),
+    move: (edge: TrimEdge, toMs: number, settled = true) =>
+      void change(trimTo(trim, edge, toMs), settled),
     reset: () => void change({ durationMs, trimStartMs: 0, trimEndMs: null }, true),
   };
 }

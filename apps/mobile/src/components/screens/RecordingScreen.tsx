@@ -29,7 +29,9 @@ export function RecordingScreen({ route }: ScreenProps<'Recording'>) {
     <Screen header={<PushedHeader />}>
       {!!error && <QueryError error={error} onRetry={refetch} />}
       {!error && recording === undefined && <Skeleton />}
-      {!error && recording === null && <EmptyState icon="mic-outline" title={t('goneTitle')} body={t('goneBody')} />}
+      {!error && recording === null && (
+        <EmptyState icon="mic-outline" title={t('goneTitle')} body={t('goneBody')} />
+      )}
     </Screen>
   );
 }

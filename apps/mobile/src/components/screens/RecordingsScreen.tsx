@@ -22,12 +22,15 @@ export function RecordingsScreen() {
   const onStage = useRunningKind() !== null;
   const { data: rows, error, refetch } = useRecordingRowsQuery(undefined);
   // Leaving stops and saves, so that the microphone is never on with nothing to show it.
-  useFocusEffect(useCallback(() => () => void (stage.session() || recorder.stop()), [stage, recorder]));
+  useFocusEffect(
+    useCallback(() => () => void (stage.session() || recorder.stop()), [stage, recorder]),
+  );
 
   function content() {
     if (error) return <QueryError error={error} onRetry={refetch} />;
     if (!rows) return <Skeleton />;
-    if (rows.length === 0) return <EmptyState icon="mic-outline" title={t('emptyTitle')} body={t('emptyBody')} />;
+    if (rows.length === 0)
+      return <EmptyState icon="mic-outline" title={t('emptyTitle')} body={t('emptyBody')} />;
     return (
       <FlashList
         data={rows}
@@ -56,6 +59,12 @@ export function RecordingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', width: '100%', maxWidth: READING_WIDTH_PT, paddingHorizontal: SPACE.gutter, paddingTop: 10 },
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READING_WIDTH_PT,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: 10,
+  },
   footer: { gap: SPACE.sm },
 });

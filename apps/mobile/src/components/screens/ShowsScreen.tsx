@@ -25,7 +25,7 @@ import { SPACE } from '@/theme';
 const KINDS = ['show', 'venue', 'booker'] as const;
 
 export function ShowsScreen() {
-  const { t } = useTranslation('shows');
+  const { t } = useTranslation(['shows', 'recordings']);
   const navigation = useNavigation();
   const { notebook } = useServices();
   const logShow = useLogShow();
@@ -81,6 +81,13 @@ export function ShowsScreen() {
   const header = (
     <>
       <TabHeader title={t('title')} subtitle={t(`${kind}.count`, { count: cards?.length ?? 0 })}>
+        <IconButton
+          icon="headset-outline"
+          variant="chip"
+          label={t('recordings:title')}
+          testID="recordings-open"
+          onPress={() => navigation.navigate('Recordings')}
+        />
         <IconButton
           icon="add"
           variant="outlined"

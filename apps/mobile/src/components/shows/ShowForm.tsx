@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { LengthField } from '@/components/common/LengthField';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { RecordingList } from '@/components/recordings/RecordingList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -102,6 +103,8 @@ export function ShowForm({ show, venueName, isNew }: ShowFormProps) {
           outerStyle={styles.half}
         />
       </View>
+
+      <RecordingList ids={show.recordingIds} />
 
       <NotesField
         owner={{ kind: 'show', id: show.id }}

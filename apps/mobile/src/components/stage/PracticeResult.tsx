@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
+import { RecordingList } from '@/components/recordings/RecordingList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -91,6 +92,7 @@ export function PracticeResult({ run, lengths }: RunResult) {
           />
         </View>
       </View>
+      <RecordingList ids={run.recordingIds} />
       <SettingsGroup>
         {segments.map((segment, index) => (
           <SegmentRow key={index} segment={segment} lengths={lengths} onUse={adopt} />

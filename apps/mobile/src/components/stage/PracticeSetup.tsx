@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
+import { RecordChoice } from '@/components/recordings/RecordChoice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
+import { useRecorder } from '@/hooks/useRecorder';
 import { useServices } from '@/hooks/useServices';
 import { startPractice, type PracticeMaterial } from '@/services/stage/scripts';
 import { PastRuns } from './PastRuns';
@@ -17,8 +19,9 @@ import { useTarget } from './useTarget';
 const BLANK_BIT_SEC = 60;
 
 export function PracticeSetup({ material }: { material: PracticeMaterial }) {
-  const { t } = useTranslation('stage');
+  const { t } = useTranslation(['stage', 'recordings']);
   const services = useServices();
+  const recorder = useRecorder('practice');
   const { setId, bitId, title, steps } = material;
   const target = useTarget(material.targetSec || BLANK_BIT_SEC, setId ? 'minutes' : 'seconds');
   const plannedSec = steps.reduce((total, step) => total + step.plannedSec, 0);
@@ -29,6 +32,7 @@ export function PracticeSetup({ material }: { material: PracticeMaterial }) {
     if (targetSec === null) return;
     Keyboard.dismiss();
     startPractice(services, material, targetSec);
+    recorder.start();
   }
 
   return (
@@ -38,7 +42,7 @@ export function PracticeSetup({ material }: { material: PracticeMaterial }) {
       footer={
         <Button
           variant="main"
-          label={t('start')}
+          label={t(recorder.choice === 'off' ? 'start' : 'recordings:record.startBoth')}
           disabled={empty}
           testID="practice-start"
           onPress={start}
@@ -59,6 +63,7 @@ export function PracticeSetup({ material }: { material: PracticeMaterial }) {
       ) : (
         <Field {...target.field} testID="practice-target" />
       )}
+      {!empty && <RecordChoice source="practice" />}
       <PastRuns subjectId={(setId ?? bitId)!} />
     </Screen>
   );

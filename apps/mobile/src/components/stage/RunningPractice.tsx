@@ -6,6 +6,7 @@ import { clockText } from '@notebook/domain/time/clockText';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/common/Screen';
+import { RecordControl } from '@/components/recordings/RecordControl';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -88,6 +89,7 @@ export function RunningPractice({ session, ending, onEnd }: RunningPracticeProps
             />
           )}
         </View>
+        <RecordControl source="practice" />
         {!session.kept && <Notice tone="caution" message={t('notKept')} />}
         <View style={[styles.middle, wide && styles.row]}>
           <View style={wide ? styles.clockColumn : styles.row}>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Screen } from '@/components/common/Screen';
+import { RecordControl } from '@/components/recordings/RecordControl';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -91,6 +92,7 @@ export function RunningShow({ session, concealed, ending, onEnd }: RunningShowPr
         {!concealed && plan.lines.length > 0 && (
           <StageSetList lines={plan.lines} expanded={listOpen} onExpand={setListOpen} />
         )}
+        <RecordControl source="show" />
       </View>
       {/* Its own dialog: the app's would be drawn in the light theme, on a dark stage. */}
       {asking && (

@@ -24,7 +24,7 @@ function KeepAwake() {
 
 /** The show or practice that is under way. It stays mounted from Start to the end. */
 export function RunningStage({ concealed = false, onEnded }: RunningStageProps) {
-  const { stage, notebook } = useServices();
+  const { stage, notebook, recorder } = useServices();
   const attempt = useAttempt();
   const session = useSession();
   const [ending, setEnding] = useState(false);
@@ -36,7 +36,10 @@ export function RunningStage({ concealed = false, onEnded }: RunningStageProps) 
   async function end() {
     setEnding(true);
     const { ok } = await attempt(() =>
-      stage.finish((ended) => notebook.write((tx) => saveSession(tx, ended))),
+      stage.finish(async (ended) => {
+        await notebook.write((tx) => saveSession(tx, ended));
+        await recorder.stop();
+      }),
     );
     if (!ok) return setEnding(false);
     onEnded(

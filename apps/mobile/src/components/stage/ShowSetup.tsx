@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
+import { RecordChoice } from '@/components/recordings/RecordChoice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useRecorder } from '@/hooks/useRecorder';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { startShow } from '@/services/stage/scripts';
@@ -28,8 +30,9 @@ interface ShowSetupProps {
 }
 
 export function ShowSetup({ set, setMissing }: ShowSetupProps) {
-  const { t } = useTranslation('stage');
+  const { t } = useTranslation(['stage', 'recordings']);
   const services = useServices();
+  const recorder = useRecorder('show');
   const attempt = useAttempt();
   const [{ cueSec }] = useSettings();
   const target = useTarget(set?.targetSec ?? TARGET_WITHOUT_SET_SEC, 'minutes');
@@ -39,14 +42,23 @@ export function ShowSetup({ set, setMissing }: ShowSetupProps) {
     const targetSec = target.take();
     if (targetSec === null) return;
     Keyboard.dismiss();
-    void attempt(() => startShow(services, { setId: set?.id, targetSec, cueSec }));
+    void attempt(() => startShow(services, { setId: set?.id, targetSec, cueSec })).then(
+      ({ ok }) => ok && recorder.start(),
+    );
   }
 
   return (
     <Screen
       scroll
       header={<PushedHeader title={set?.name || t('live.title')} />}
-      footer={<Button variant="main" label={t('start')} testID="live-start" onPress={start} />}
+      footer={
+        <Button
+          variant="main"
+          label={t(recorder.choice === 'off' ? 'start' : 'recordings:record.startBoth')}
+          testID="live-start"
+          onPress={start}
+        />
+      }
     >
       <StatusBar style="light" />
       {setMissing && <Notice tone="caution" message={t('live.setGone')} />}
@@ -56,6 +68,7 @@ export function ShowSetup({ set, setMissing }: ShowSetupProps) {
           {cues.length > 0 ? t('live.cues', { cues: cues.join(' · ') }) : t('live.noCues')}
         </AppText>
       </View>
+      <RecordChoice source="show" />
       {cueSec.length > 0 && <AlertNotice />}
       <ShowClocks elapsedSec={0} targetSec={target.shownSec} />
     </Screen>

@@ -1,3 +1,4 @@
+import { newRecording } from '@notebook/domain/records/recording';
 import { screen, waitFor } from '@testing-library/react-native';
 import { performedOf } from '@notebook/domain/shows/snapshot';
 import { createBit } from '@/services/material/createBit';
@@ -40,7 +41,19 @@ function fillNotebook(tx) {
     segments: [{ ...step, actualSec: 70, interrupted: false }],
     recordingIds: [],
   });
+  tx.put(
+    'recording',
+    newRecording({
+      id: 'take',
+      kind: 'video',
+      file: 'take.mov',
+      durationMs: 9_000,
+      source: 'show',
+      createdAt: 1,
+    }),
+  );
   return {
+    recordingId: 'take',
     as: 'set',
     itemId: setId,
     shareId: 'unknown',

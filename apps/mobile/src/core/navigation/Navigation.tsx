@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCloudRounds } from '@/hooks/useCloud';
 import { useRunningHearing } from '@/hooks/useHearing';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useRecordingRecovery } from '@/hooks/useRecorder';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { AREAS } from '@/i18n';
 import { useTheme } from '@/theme';
@@ -87,6 +88,7 @@ export function Navigation() {
   usePreloadedScreens();
   useCloudRounds();
   useRunningHearing();
+  useRecordingRecovery();
   return (
     <NavigationContainer
       theme={theme}

@@ -2,6 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { EDITOR_ROUTES } from './editor';
 import { INBOX_ROUTES, SHARING_ROUTES } from './inbox';
 import { LIBRARY_ROUTES } from './library';
+import { PLAYER_ROUTE, RECORDINGS_ROUTE } from './recordings';
 import type { Route } from './route';
 import { SETS_ROUTES } from './sets';
 import { SETTINGS_ROUTES } from './settings';
@@ -26,13 +27,18 @@ const tab = (
 export const TABS = [
   tab('LibraryTab', 'book-outline', 'book', LIBRARY_ROUTES),
   tab('SetsTab', 'mic-outline', 'mic', SETS_ROUTES),
-  tab('ShowsTab', 'star-outline', 'star', SHOWS_ROUTES),
+  tab('ShowsTab', 'star-outline', 'star', [...SHOWS_ROUTES, RECORDINGS_ROUTE]),
   tab('InboxTab', 'mail-outline', 'mail', INBOX_ROUTES),
   tab('SettingsTab', 'settings-outline', 'settings', SETTINGS_ROUTES),
 ].flat();
 
 /** In every tab's stack. A link opens them in the first tab. */
-export const SHARED_ROUTES: Route[] = [...EDITOR_ROUTES, ...SHARING_ROUTES, ...PRACTICE_ROUTES];
+export const SHARED_ROUTES: Route[] = [
+  ...EDITOR_ROUTES,
+  ...SHARING_ROUTES,
+  ...PRACTICE_ROUTES,
+  PLAYER_ROUTE,
+];
 
 /** Above the tabs, with the whole window to themselves. */
 export const FULL_SCREEN_ROUTES: Route[] = [LIVE_ROUTE];

@@ -2,6 +2,7 @@ import type { Stored } from '@notebook/domain/records/envelope';
 import type { Kind } from '@notebook/domain/records/kinds';
 import { stampTime } from '@notebook/domain/records/stamp';
 import { displayTitle, openingLine } from '@notebook/domain/text/openingLine';
+import { dayOf } from '@notebook/domain/time/day';
 import { groupBy } from '@/utils/collections';
 import { JSON_LIST } from './driver';
 import type { Reader } from './reader';
@@ -17,6 +18,7 @@ export const TRASH_KINDS = [
   'show',
   'venue',
   'booker',
+  'recording',
 ] as const satisfies Kind[];
 export type TrashKind = (typeof TRASH_KINDS)[number];
 
@@ -65,6 +67,7 @@ const RULES: { [K in TrashKind]: TrashRule<K> } = {
       return { name: venue?.name ?? setName, day: date, preview: openingLine(notes) };
     },
   },
+  recording: { describe: async (_db, { name, createdAt }) => ({ name, day: dayOf(createdAt) }) },
   venue: { describe: async (_db, { name, city }) => ({ name, preview: city }) },
   booker: { describe: async (_db, { name, contact }) => ({ name, preview: contact }) },
 };

@@ -8,6 +8,7 @@ import { ACCENTS, BIT_FONTS } from '@/theme';
 const KEY = 'settings';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const RECORD_CHOICES = ['off', 'audio', 'video'] as const;
 
 /** A new setting is one line here. Its fallback is its default, and covers a damaged value. */
 const schema = v.object({
@@ -16,6 +17,8 @@ const schema = v.object({
   bitFont: v.fallback(v.picklist(BIT_FONTS), 'serif'),
   lastExportAt: v.fallback(v.nullable(instant), null),
   allowPrivateCloud: v.fallback(v.boolean(), false),
+  recordShows: v.fallback(v.picklist(RECORD_CHOICES), 'off'),
+  recordPractice: v.fallback(v.picklist(RECORD_CHOICES), 'off'),
   haptics: v.fallback(v.boolean(), true),
   /** While this is on, nothing of the notebook may show outside the unlocked app. */
   lockEnabled: v.fallback(v.boolean(), false),

@@ -61,7 +61,10 @@ async function recordSound(): Promise<Rolling> {
     allowsBackgroundRecording: !isAndroid || (await requestNotificationPermissionsAsync()).granted,
   });
   // eslint-disable-next-line import/namespace -- a member of the native module
-  const recorder = new AudioModule.AudioRecorder({ ...SOUND, ...SOUND[isAndroid ? 'android' : 'ios'] });
+  const recorder = new AudioModule.AudioRecorder({
+    ...SOUND,
+    ...SOUND[isAndroid ? 'android' : 'ios'],
+  });
   try {
     await recorder.prepareToRecordAsync(SOUND);
     await allowHaptics();

@@ -45,7 +45,12 @@ async function audioClip({ recording }: ClipRequest) {
 async function videoClip({ recording, onProgress }: ClipRequest) {
   const { startMs: startTime, endMs: endTime } = keptPart(recording);
   const { uri } = mediaFile(recording.file);
-  const cut = await trim(uri, { startTime, endTime, outputExt: 'mp4', enablePreciseTrimming: true });
+  const cut = await trim(uri, {
+    startTime,
+    endTime,
+    outputExt: 'mp4',
+    enablePreciseTrimming: true,
+  });
   const options = { compressionMethod: 'auto', maxSize: VIDEO_MAX_PX } as const;
   return Video.compress(await asScratch(cut.outputPath, 'cut.mp4'), options, onProgress);
 }

@@ -24,7 +24,8 @@ function spoolOf({ kind, createdAt }: Take): File | undefined {
 /** M4A seeks exactly. Without room for that copy, the stream itself is kept. */
 const repacked = (stream: File) =>
   trim(stream.uri, { startTime: 0, endTime: WHOLE_MS, type: 'audio', outputExt: 'm4a' }).then(
-    ({ outputPath }) => new File(outputPath.startsWith('file:') ? outputPath : `file://${outputPath}`),
+    ({ outputPath }) =>
+      new File(outputPath.startsWith('file:') ? outputPath : `file://${outputPath}`),
     () => stream,
   );
 

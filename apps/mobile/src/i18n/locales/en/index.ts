@@ -11,3 +11,4 @@ export { default as shows } from './shows.json';
 export { default as sync } from './sync.json';
 export { default as stage } from './stage.json';
 export { default as transcripts } from './transcripts.json';
+export { default as recordings } from './recordings.json';
