@@ -2,7 +2,7 @@ import { ArchiveError } from './archiveError';
 
 /** Far above any one record, so that a file which never closes one cannot fill the memory. */
 const MAX_HELD_CHARS = 64_000_000;
-const RECORDS_KEY = /"records"\s*:\s*$/;
+const RECORDS_KEY = /[\s{,]"records"\s*:\s*$/;
 /** Enough for the key and any indentation around its colon. */
 const KEY_REACH_CHARS = 200;
 
