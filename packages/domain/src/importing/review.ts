@@ -13,7 +13,8 @@ export function suggestTitle(body: string): string {
   const sentence = line.split(/(?<!\b(?:Mr|Mrs|Ms|Dr|St|\d+))[.!?:]["”]?\s/i)[0]!;
   const words = sentence.split(/\s+/);
   const opening = words.slice(0, SUGGESTION_MAX_WORDS).join(' ');
-  const title = words.length > SUGGESTION_MAX_WORDS ? opening.replace(TRAILING_FILLER, '') : opening;
+  const title =
+    words.length > SUGGESTION_MAX_WORDS ? opening.replace(TRAILING_FILLER, '') : opening;
   return shorten(title.replace(/[\s.,;:"”–—-]+$/, ''), SUGGESTION_MAX_CHARS);
 }
 

@@ -53,7 +53,7 @@ function listNumberOf(line: string, nextLine = ''): string {
 export function splitTexts(texts: string[], rules = DEFAULT_RULES): Piece[] {
   const pieces: Piece[] = [];
   for (const text of texts) {
-    const lines = text.normalize('NFC').split(LINE_END);
+    const lines = text.replaceAll('\0', '').normalize('NFC').split(LINE_END);
     let open: Piece | undefined;
     let blankLines = 1;
     const start = () => {

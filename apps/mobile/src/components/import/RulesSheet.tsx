@@ -19,7 +19,12 @@ interface RulesSheetProps {
 export function RulesSheet({ rules, count, onChange, onClose }: RulesSheetProps) {
   const { t } = useTranslation('importing');
   return (
-    <Sheet open title={t('review.breaks')} subtitle={t('review.count', { count })} onClose={onClose}>
+    <Sheet
+      open
+      title={t('review.breaks')}
+      subtitle={t('review.count', { count })}
+      onClose={onClose}
+    >
       <SettingsGroup>
         {MARKS.map((mark) => (
           <SwitchRow

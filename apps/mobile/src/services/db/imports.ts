@@ -30,7 +30,7 @@ export async function readBannerImport(db: Reader): Promise<ImportSummary | null
 /** Every version of every live bit, as `sameTextKey` has it. Other reads get turns in between. */
 export async function readLibraryTexts(notebook: Notebook): Promise<Set<string>> {
   const texts = new Set<string>();
-  for (let after: number | undefined = 0; after !== undefined; ) {
+  for (let after: number | undefined = 0; after !== undefined;) {
     const from: number = after;
     const rows = await notebook.read((db) =>
       db.sql<{ n: number; body: string }>(

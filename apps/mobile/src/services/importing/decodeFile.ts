@@ -6,6 +6,7 @@ import { ImportProblem } from './importProblem';
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252'];
 
 export function decodeFile(name: string, bytes: Uint8Array): string {
+  if (bytes.length === 0) throw new ImportProblem('empty', name);
   const { encoding, mimeType } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length,

@@ -20,7 +20,9 @@ export default function ReaderPage(props: PageJob) {
     job
       .loadPhoto()
       .then((photo) => readPage(photo, process.env.EXPO_BASE_URL ?? '', progress))
-      .then(job.onRead, (error: unknown) => !stop.signal.aborted && job.onFailed(String(error)));
+      .then(job.onRead, (error: unknown) => {
+        if (!stop.signal.aborted) void job.onFailed(String(error));
+      });
     return () => stop.abort();
   }, [job]);
   return null;
