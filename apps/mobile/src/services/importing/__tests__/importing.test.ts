@@ -1,9 +1,15 @@
 import { readBannerImport, readImports, readLibraryTexts } from '@/services/db/imports';
 import { testDevice, type TestDevice } from '@/test-utils/testDevice';
-import { decodeFile } from '../decodeFile';
 import { readFiles } from '../material';
 import { saveImport } from '../saveImport';
 import { undoImport } from '../undoImport';
+
+// Loaded as on a phone. Seeing Node's Buffer, the decoder would trust Expo's TextDecoder.
+const nodeBuffer = Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('../textDecoder');
+Object.assign(globalThis, { Buffer: nodeBuffer });
+const { decodeFile } = jest.requireActual('../decodeFile');
 
 const bytes = (text: string, encoding: BufferEncoding = 'latin1') =>
   Uint8Array.from(Buffer.from(text, encoding));
