@@ -36,6 +36,7 @@ module.exports = defineConfig([
     '**/.expo',
     '.cache',
     'test-results',
+    'apps/mobile/public/ocr',
     'apps/mobile/ios',
     'apps/mobile/android',
   ]),

@@ -4,7 +4,7 @@ import { version } from './package.json';
 const APP_ID = 'app.comedyset.notebook';
 const NIGHT = '#0E0D10';
 const MICROPHONE_USE = 'Records your shows and practice runs.';
-const CAMERA_USE = 'Films your shows, and photographs pages that you import.';
+const CAMERA_USE = 'The camera records your shows on video, and photographs pages for import.';
 
 const config: ExpoConfig = {
   name: 'Comedy Set Notebook',
@@ -51,6 +51,13 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
     ['expo-sqlite', { enableFTS: true }],
     'expo-localization',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_USE,
+        photosPermission: 'Photos of pages are read on this device and turned into bits.',
+      },
+    ],
     ['expo-audio', { microphonePermission: MICROPHONE_USE, enableBackgroundRecording: true }],
     [
       'expo-camera',

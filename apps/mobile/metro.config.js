@@ -1,11 +1,23 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const copyRecognizer = require('./copyRecognizer');
+
+// Every kind of build loads this file, Xcode's and Gradle's too.
+copyRecognizer();
 
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  // jschardet's default build needs Node's zlib; the one for browsers needs nothing.
+  if (name === 'jschardet') {
+    return context.resolveRequest(
+      { ...context, unstable_conditionNames: ['browser'] },
+      name,
+      platform,
+    );
+  }
   // sqlite-wasm names a ready-made worker that the app does not use and Metro cannot bundle.
   const isSpareWorker = name.endsWith('sqlite3-worker1.mjs');
   // Gesture Handler takes Reanimated if it is there, to run gestures on another thread. A browser

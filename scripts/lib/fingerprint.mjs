@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|__tests__|test-utils)$/;
+const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|ocr|__tests__|test-utils)$/;
 
 /**
  * @param {string} place

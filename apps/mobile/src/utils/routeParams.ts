@@ -3,6 +3,7 @@ export type RouteParams = {
   Library: undefined;
   Capture: { text?: string } | undefined;
   /** `fullWidth` stands in for the route's own while the drawing is open. */
+  Import: undefined;
   Bit: { bitId: string; fullWidth?: number; versionId?: string; query?: string; isNew?: boolean };
   Sets: undefined;
   Set: { setId: string };

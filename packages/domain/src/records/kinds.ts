@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { bitSchema } from './bit';
 import { drawingSchema } from './drawing';
+import { importSessionSchema } from './importSession';
 import { labelSchema } from './label';
 import { paceSchema } from './pace';
 import { practiceRunSchema } from './practiceRun';
@@ -16,6 +17,7 @@ const SCHEMAS = {
   pace: paceSchema,
   bit: bitSchema,
   version: versionSchema,
+  import: importSessionSchema,
   drawing: drawingSchema,
   set: setListSchema,
   venue: venueSchema,

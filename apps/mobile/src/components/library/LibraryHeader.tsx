@@ -16,11 +16,19 @@ interface LibraryHeaderProps {
   filter: BitFilter;
   selection: ReturnType<typeof useSelection>;
   onNew: () => void;
+  onImport: () => void;
   onShowKeys: () => void;
 }
 
-export function LibraryHeader({ count, filter, selection, onNew, onShowKeys }: LibraryHeaderProps) {
-  const { t } = useTranslation(['library', 'common']);
+export function LibraryHeader({
+  count,
+  filter,
+  selection,
+  onNew,
+  onImport,
+  onShowKeys,
+}: LibraryHeaderProps) {
+  const { t } = useTranslation(['library', 'common', 'importing']);
   const { notebook } = useServices();
   const attempt = useAttempt();
   const [sheet, setSheet] = useState<'menu' | 'labels' | null>(null);
@@ -86,6 +94,12 @@ export function LibraryHeader({ count, filter, selection, onNew, onShowKeys }: L
             icon: 'pricetags-outline',
             testID: 'library-labels',
             onPress: () => setSheet('labels'),
+          },
+          {
+            label: t('importing:title'),
+            icon: 'download-outline',
+            testID: 'library-import',
+            onPress: onImport,
           },
           HAS_SHORTCUTS && { label: t('keys.title'), icon: 'keypad-outline', onPress: onShowKeys },
         ]}

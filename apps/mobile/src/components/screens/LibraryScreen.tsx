@@ -3,6 +3,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
+import { ImportBanner } from '@/components/import/ImportBanner';
 import { BitBrowser, type BitBrowserRef } from '@/components/library/BitBrowser';
 import { BitListRow } from '@/components/library/BitListRow';
 import { CaptureBar } from '@/components/library/CaptureBar';
@@ -21,7 +22,7 @@ import { useToast } from '@/hooks/useToast';
 import { ALL_BITS, type BitRow } from '@/services/db/bitList';
 
 export function LibraryScreen() {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'importing']);
   const navigation = useNavigation();
   const { newId } = useServices();
   const toast = useToast();
@@ -35,6 +36,7 @@ export function LibraryScreen() {
   const openBitId = useOpenDetail('bitId');
 
   const newBit = () => navigation.navigate('Bit', { bitId: newId(), isNew: true });
+  const openImport = () => navigation.navigate('Import');
   const showKeys = () => setShowingKeys(true);
   useLibraryKeys({
     newBit,
@@ -103,13 +105,17 @@ export function LibraryScreen() {
         onFilterChange={setFilter}
         renderRow={renderRow}
         renderHeader={(count) => (
-          <LibraryHeader
-            count={count}
-            filter={filter}
-            selection={selection}
-            onNew={newBit}
-            onShowKeys={showKeys}
-          />
+          <>
+            <LibraryHeader
+              count={count}
+              filter={filter}
+              selection={selection}
+              onNew={newBit}
+              onImport={openImport}
+              onShowKeys={showKeys}
+            />
+            <ImportBanner />
+          </>
         )}
         empty={
           <EmptyState
@@ -117,6 +123,11 @@ export function LibraryScreen() {
             title={t('empty.title')}
             body={t('empty.body')}
             action={{ label: t('newBit'), icon: 'add', testID: 'empty-new', onPress: newBit }}
+            secondAction={{
+              label: t('importing:title'),
+              testID: 'empty-import',
+              onPress: openImport,
+            }}
           />
         }
       />

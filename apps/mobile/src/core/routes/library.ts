@@ -16,4 +16,13 @@ export const LIBRARY_ROUTES: Route[] = [
     },
   },
   { name: 'Capture', path: 'capture', title: 'library:capture.title', screen: CaptureScreen },
+  {
+    name: 'Import',
+    path: 'import',
+    title: 'importing:title',
+    screen: {
+      load: () => import('@/components/screens/ImportScreen').then((file) => file.ImportScreen),
+    },
+    fullWidth: true,
+  },
 ];

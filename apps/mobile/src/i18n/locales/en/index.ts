@@ -4,6 +4,7 @@ export { default as common } from './common.json';
 export { default as drawing } from './drawing.json';
 export { default as editor } from './editor.json';
 export { default as inbox } from './inbox.json';
+export { default as importing } from './importing.json';
 export { default as library } from './library.json';
 export { default as sets } from './sets.json';
 export { default as settings } from './settings.json';
