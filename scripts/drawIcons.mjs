@@ -39,4 +39,14 @@ for (const [name, svg] of Object.entries({
   await page.setContent(`<body style="margin: 0; display: grid">${svg}</body>`);
   await page.screenshot({ path: path.join(APP, 'assets', name), omitBackground: true });
 }
+for (const [name, width, svg] of /** @type {const} */ ([
+  ['icon-192.png', 192, draw({ scale: 1.2, ground: square(22) })],
+  ['icon-512.png', 512, draw({ scale: 1.2, ground: square(22) })],
+  // The system may crop this one to a circle 80% as wide.
+  ['icon-maskable.png', 512, draw({ scale: 0.94, ground: square() })],
+])) {
+  await page.setViewportSize({ width, height: width });
+  await page.setContent(`<body style="margin: 0; display: grid">${svg}</body>`);
+  await page.screenshot({ path: path.join(APP, 'public', name), omitBackground: true });
+}
 await browser.close();

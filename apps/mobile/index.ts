@@ -1,8 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { registerRootComponent } from 'expo';
 import { App } from '@/core/App';
+import { offlineCopy } from '@/services/device/offlineCopy';
 
 // Fetched while the notebook opens, so that the first screen has its icons.
 void Ionicons.loadFont();
 
 registerRootComponent(App);
+offlineCopy.keep();

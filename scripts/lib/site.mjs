@@ -3,6 +3,7 @@ import path from 'node:path';
 import { fingerprint } from './fingerprint.mjs';
 import { APP, CACHE, ROOT, SITE } from './project.mjs';
 import { run } from './run.mjs';
+import { writeServiceWorker } from './serviceWorker.mjs';
 
 const SOURCES = ['apps/mobile', 'packages', 'scripts/lib', 'package-lock.json'];
 const BUILT_FROM = path.join(CACHE, 'site-fingerprint');
@@ -14,6 +15,7 @@ export async function buildSite() {
   const source = currentSource();
   rmSync(BUILT_FROM, { force: true });
   if (!(await run('npx expo export --platform web', { cwd: APP }))) return false;
+  await writeServiceWorker(SITE);
 
   mkdirSync(CACHE, { recursive: true });
   writeFileSync(BUILT_FROM, source);

@@ -10,6 +10,8 @@
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#F4EFE3" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#0E0D10" />
     <link rel="icon" type="image/svg+xml" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-maskable.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -17,14 +19,9 @@
       #root {
         height: 100%;
       }
-      /* The page colour is painted before any script runs, so dark mode never flashes. */
+      /* The page colour is painted before the app loads, so dark mode never flashes. */
       html {
         background: #f4efe3;
-      }
-      @media (prefers-color-scheme: dark) {
-        html {
-          background: #0e0d10;
-        }
       }
       /* Lists scroll; the page does not, and a pull at the top does not reload it. */
       body {
@@ -36,6 +33,24 @@
         display: flex;
       }
     </style>
+    <style media="(prefers-color-scheme: dark)">
+      html {
+        background: #0e0d10;
+      }
+    </style>
+    <script>
+      // A theme chosen in Settings answers those questions in the system's place.
+      try {
+        const { theme } = JSON.parse(localStorage.getItem('settings'));
+        if (theme === 'light' || theme === 'dark') {
+          for (const tag of document.querySelectorAll('[media*=prefers-color-scheme]')) {
+            tag.media = tag.media.includes(theme) ? 'all' : 'not all';
+          }
+        }
+      } catch {
+        // Nothing has been chosen yet.
+      }
+    </script>
   </head>
   <body>
     <noscript>Comedy Set Notebook needs JavaScript.</noscript>

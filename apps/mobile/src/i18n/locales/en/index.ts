@@ -1,6 +1,7 @@
 // One line an area: its name is the namespace.
 export { default as archive } from './archive.json';
 export { default as common } from './common.json';
+export { default as device } from './device.json';
 export { default as drawing } from './drawing.json';
 export { default as editor } from './editor.json';
 export { default as inbox } from './inbox.json';
