@@ -73,6 +73,10 @@ const config: ExpoConfig = {
       { savePhotosPermission: 'Saves the videos that you export.', granularPermissions: [] },
     ],
     [
+      'expo-local-authentication',
+      { faceIDPermission: 'Unlocks your notebook when the app lock is on.' },
+    ],
+    [
       'expo-speech-recognition',
       {
         speechRecognitionPermission:

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider, useSelector } from 'react-redux';
 import { FeedbackProvider } from '@/components/common/FeedbackProvider';
+import { LockProvider } from '@/components/lock/LockProvider';
 import { selectSettings } from '@/stores/settingsSlice';
 import type { AppStore } from '@/stores/store';
 import { Appearance } from './Appearance';
@@ -18,7 +19,9 @@ export function AppProviders({ store, children }: AppProvidersProps) {
     <Provider store={store}>
       <StoredAppearance>
         <GestureHandlerRootView style={styles.fill}>
-          <FeedbackProvider>{children}</FeedbackProvider>
+          <LockProvider>
+            <FeedbackProvider>{children}</FeedbackProvider>
+          </LockProvider>
         </GestureHandlerRootView>
       </StoredAppearance>
     </Provider>

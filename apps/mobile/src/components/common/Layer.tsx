@@ -1,8 +1,9 @@
 import { BlurView } from 'expo-blur';
-import { useId, useLayoutEffect } from 'react';
+import { useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLock } from '@/hooks/useLock';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { SPACE, useTheme } from '@/theme';
 import { LayersContext, ToastStack } from './ToastStack';
@@ -11,7 +12,15 @@ import { TopWindow, type TopWindowProps } from './TopWindow';
 const BLUR_INTENSITY = 20;
 
 /** What sheets and dialogs stand on: a backdrop, and the room above the keyboard. */
-export function Layer({ label, onDismiss, children }: TopWindowProps) {
+export function Layer(props: TopWindowProps) {
+  const { cover } = useLock();
+  // Opened behind the lock, as a link can do, it would come up over it. So it waits.
+  const [isWaiting, setWaiting] = useState(cover !== 'open');
+  if (isWaiting && cover === 'open') setWaiting(false);
+  return isWaiting ? null : <OpenLayer {...props} hidden={cover !== 'open'} />;
+}
+
+function OpenLayer({ label, onDismiss, hidden, children }: TopWindowProps & { hidden: boolean }) {
   const id = useId();
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
@@ -22,7 +31,7 @@ export function Layer({ label, onDismiss, children }: TopWindowProps) {
   }, []);
   return (
     <TopWindow label={label} onDismiss={onDismiss}>
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView aria-hidden={hidden} style={[styles.fill, hidden && styles.hidden]}>
         <BlurView intensity={BLUR_INTENSITY} tint={scheme} style={StyleSheet.absoluteFill} />
         <Pressable
           aria-hidden
@@ -46,5 +55,6 @@ export function Layer({ label, onDismiss, children }: TopWindowProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { opacity: 0 },
   room: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TONE_ICONS } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useLock } from '@/hooks/useLock';
 import type { ToastRequest } from '@/hooks/useToast';
 import { CORNER, SHADOW, SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
 
@@ -30,14 +31,17 @@ export function ToastStack({ layerId }: { layerId?: string }) {
   const styles = useStyles(makeStyles);
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const { cover } = useLock();
   const shown = useContext(ShownToastsContext);
   if (!shown || shown.topLayerId !== layerId) return null;
+  // A show runs in front of the lock, and its failures must still be seen.
+  const toasts = shown.toasts.filter(({ tone }) => cover === 'open' || tone === 'bad');
   return (
     <View
       aria-live="polite"
       style={[styles.stack, wide && styles.overDetail, { top: insets.top + SPACE.sm }]}
     >
-      {shown.toasts.map((toast) => (
+      {toasts.map((toast) => (
         <ToastCard key={toast.id} toast={toast} onDismiss={() => shown.dismiss(toast.id)} />
       ))}
     </View>

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
+import { LockSection } from '@/components/lock/LockSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { ArchiveSection } from '@/components/settings/ArchiveSection';
 import { DeviceSection } from '@/components/settings/DeviceSection';
 import { NotebookSection } from '@/components/settings/NotebookSection';
+import { OfflineSection } from '@/components/settings/OfflineSection';
 import { SyncSection } from '@/components/sync/SyncSection';
 import { CueSection } from '@/components/stage/CueSection';
 
@@ -15,6 +17,8 @@ const SECTIONS = [
   AppearanceSection,
   SyncSection,
   ArchiveSection,
+  LockSection,
+  OfflineSection,
   DeviceSection,
 ];
 
