@@ -86,7 +86,7 @@ test(
       .toBe('installed');
     await page.keyboard.type(' and the rest');
     await expect(byId(page, 'capture-input')).toHaveValue('Half a thought and the rest');
-    await page.keyboard.press('Enter');
+    await byId(page, 'capture-save').click();
 
     await page.getByRole('tab', { name: 'Settings' }).click();
     await offlineState(page, 'Restart to update');

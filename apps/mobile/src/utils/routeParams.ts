@@ -22,6 +22,7 @@ export type RouteParams = {
   Recording: { recordingId: string; atMs?: number };
   Settings: undefined;
   Trash: undefined;
+  Tv: undefined;
 };
 
 export type RouteName = keyof RouteParams;

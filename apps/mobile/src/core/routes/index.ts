@@ -8,6 +8,7 @@ import { SETS_ROUTES } from './sets';
 import { SETTINGS_ROUTES } from './settings';
 import { SHOWS_ROUTES } from './shows';
 import { LIVE_ROUTE, PRACTICE_ROUTES } from './stage';
+import { TV_ROUTE } from './tv';
 
 export interface Tab {
   name: string;
@@ -41,7 +42,7 @@ export const SHARED_ROUTES: Route[] = [
 ];
 
 /** Above the tabs, with the whole window to themselves. */
-export const FULL_SCREEN_ROUTES: Route[] = [LIVE_ROUTE];
+export const FULL_SCREEN_ROUTES: Route[] = [LIVE_ROUTE, TV_ROUTE];
 
 export const ALL_ROUTES = [
   ...TABS.flatMap(({ routes }) => routes),

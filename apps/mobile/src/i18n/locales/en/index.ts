@@ -14,3 +14,4 @@ export { default as sync } from './sync.json';
 export { default as stage } from './stage.json';
 export { default as transcripts } from './transcripts.json';
 export { default as recordings } from './recordings.json';
+export { default as tv } from './tv.json';
