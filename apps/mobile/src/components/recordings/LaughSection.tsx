@@ -97,7 +97,7 @@ export function LaughSection({ recording, part, positionMs, onLaugh }: LaughSect
   return (
     <PlayerSection
       title={t('laughs.title')}
-      figures={`${laughs.length} · ${t('laughs.rate', { rate: laughsPerMinute(laughs, part) })}`}
+      figures={`${t('laughs.count', { count: laughs.length })} · ${t('laughs.rate', { rate: laughsPerMinute(laughs, part) })}`}
       testID="laugh-rate"
       action={
         <Button

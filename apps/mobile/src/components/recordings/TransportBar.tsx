@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACE } from '@/theme';
+import { READING_WIDTH_PT, SPACE } from '@/theme';
 import type { Engine } from './playback';
 import { timeText } from './recordingText';
 
@@ -51,7 +51,14 @@ export function TransportBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  bar: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READING_WIDTH_PT - 2 * SPACE.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
   position: { flex: 1 },
   toggle: { minWidth: 128 },
 });

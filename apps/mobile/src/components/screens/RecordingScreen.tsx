@@ -17,7 +17,7 @@ function WithFile(props: Omit<PlayerProps, 'uri'>) {
   const uri = useMediaUri(props.recording.file);
   const KindOfPlayer = PLAYERS[props.recording.kind];
   if (uri === undefined) return <Screen header={<PushedHeader />} />;
-  return <KindOfPlayer {...props} uri={uri} />;
+  return <KindOfPlayer key={uri} {...props} uri={uri} />;
 }
 
 export function RecordingScreen({ route }: ScreenProps<'Recording'>) {

@@ -8,6 +8,7 @@ import { i18n } from '@/i18n';
 import { safeFileName } from '../device/safeFileName';
 import { shareFile } from '../device/shareFile';
 import { mediaFile, scratchFolder } from '../media/openMediaStore';
+import { fileAt } from './spool';
 
 /** The long side of 720p: good enough for a booker, and small enough to send. */
 const VIDEO_MAX_PX = 1_280;
@@ -28,7 +29,7 @@ export type ExportClip = (request: ClipRequest) => Promise<void>;
 /** Moves a library's output to where the next launch will remove it. */
 async function asScratch(path: string, name: string): Promise<string> {
   const file = new File(scratchFolder(), safeFileName(name));
-  await new File(path.startsWith('file:') ? path : `file://${path}`).move(file);
+  await fileAt(path).move(file);
   return file.uri;
 }
 

@@ -48,6 +48,8 @@ export function createRecorder(
   let state: RecorderState = { ...IDLE, trouble: null, unsaved: [] };
   let rolling: Rolling | null = null;
   let closed = false;
+  /** One at a time: a phone's converter names its output by the second. */
+  let lastStore: Promise<unknown> = Promise.resolve();
 
   function update(changes: Partial<RecorderState>) {
     state = { ...state, ...changes };
@@ -68,8 +70,10 @@ export function createRecorder(
     const others = () => state.unsaved.filter((other) => other.take.id !== take.id);
     update({ unsaved: [...others(), { take }] });
     let result: SaveResult;
+    const storing = lastStore.then(() => store(take));
+    lastStore = storing.catch(() => undefined);
     try {
-      result = { type: (await store(take)) ? type : 'empty', take };
+      result = { type: (await storing) ? type : 'empty', take };
       update({ unsaved: others() });
     } catch (error) {
       result = { type: 'failed', error };

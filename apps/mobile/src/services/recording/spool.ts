@@ -1,12 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { isValidFile, trim } from 'react-native-video-trim';
+import { extractAudio, isValidFile } from 'react-native-video-trim';
 import { mediaFile, moveIntoMedia } from '../media/openMediaStore';
 import type { Equipment, Take } from './take';
 
-/** Longer than any take. A bare stream's own length is only an estimate. */
-const WHOLE_MS = 24 * 60 * 60 * 1_000;
 const EXTENSIONS = ['.m4a', '.aac', '.mov', '.mp4'];
+
+/** The media libraries give a bare path on Android, and an address on iOS. */
+export const fileAt = (path: string) =>
+  new File(path.startsWith('file:') ? path : `file://${path}`);
 
 /** The libraries name their own files, so a take's is the first one written since it began. */
 function spoolOf({ kind, createdAt }: Take): File | undefined {
@@ -17,15 +19,14 @@ function spoolOf({ kind, createdAt }: Take): File | undefined {
   const writtenAt = (file: File) => file.modificationTime ?? 0;
   return (folder.exists ? folder.list() : [])
     .filter((entry) => entry instanceof File)
-    .filter((file) => writtenAt(file) >= createdAt)
+    .filter((file) => EXTENSIONS.includes(file.extension) && writtenAt(file) >= createdAt)
     .sort((a, b) => writtenAt(a) - writtenAt(b))[0];
 }
 
 /** M4A seeks exactly. Without room for that copy, the stream itself is kept. */
 const repacked = (stream: File) =>
-  trim(stream.uri, { startTime: 0, endTime: WHOLE_MS, type: 'audio', outputExt: 'm4a' }).then(
-    ({ outputPath }) =>
-      new File(outputPath.startsWith('file:') ? outputPath : `file://${outputPath}`),
+  extractAudio(stream.uri, { outputExt: 'm4a' }).then(
+    ({ outputPath }) => fileAt(outputPath),
     () => stream,
   );
 
