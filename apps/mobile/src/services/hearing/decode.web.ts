@@ -1,6 +1,7 @@
 import { createResampler } from '@notebook/domain/sound/pcm';
-import { ALL_FORMATS, AudioSampleSink, BlobSource, Input, type AudioSample } from 'mediabunny';
+import type { AudioSample } from 'mediabunny';
 import { mediaFile } from '../media/openMediaStore.web';
+import { openInput } from '../recording/convert.web';
 import { HearingError, type Decode } from './hearing';
 
 /** Mixes the channels down, into memory that it uses again. */
@@ -25,7 +26,8 @@ function createMixer() {
 }
 
 export const decode: Decode = async (file, take) => {
-  const input = new Input({ source: new BlobSource(await mediaFile(file)), formats: ALL_FORMATS });
+  const { AudioSampleSink } = await import('mediabunny');
+  const input = await openInput(await mediaFile(file));
   try {
     const track = await input.getPrimaryAudioTrack();
     if (!track) throw new HearingError('unreadable', 'no sound track');

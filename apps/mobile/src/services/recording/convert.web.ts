@@ -1,6 +1,7 @@
 import type { ConversionOptions, Input, OutputFormat } from 'mediabunny';
 import { removeScratchFile, scratchFile } from '../media/openMediaStore.web';
 
+/** Import the library only with `import()`: what two lazy files both import is loaded at launch. */
 export async function openInput(blob: Blob): Promise<Input> {
   const { ALL_FORMATS, BlobSource, Input } = await import('mediabunny');
   return new Input({ source: new BlobSource(blob), formats: ALL_FORMATS });
