@@ -60,7 +60,6 @@ async function recordSound(): Promise<Rolling> {
     // Android records under a locked screen only while it may show a notification.
     allowsBackgroundRecording: !isAndroid || (await requestNotificationPermissionsAsync()).granted,
   });
-  // eslint-disable-next-line import/namespace -- a member of the native module
   const recorder = new AudioModule.AudioRecorder({
     ...SOUND,
     ...SOUND[isAndroid ? 'android' : 'ios'],
