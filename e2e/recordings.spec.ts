@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { byId, capture, expect, expectAccessible, mouseDrag, test } from './support';
 import { exportArchive, importArchive } from './support/archive';
-import { downloadedClip, FAKE_DEVICES } from './support/clips';
+import { downloadedClip, FAKE_DEVICES, secondsIn } from './support/clips';
+import { lendCloudFolder, readCloudFiles } from './support/cloudFolder';
 
 test.use({
   launchOptions: ({ launchOptions }, use) => use({ ...launchOptions, args: [FAKE_DEVICES] }),
@@ -137,6 +138,19 @@ test(
     await pressOn(page, 'trim-end', 'Home', 'ArrowRight');
     const clip = await downloadedClip(page, () => byId(page, 'recording-export').click());
     expect(clip.seconds).toBeCloseTo(2, 1);
+
+    await lendCloudFolder(page);
+    await byId(page, 'recording-share').click();
+    await byId(page, 'share-own-name').fill('Sender');
+    await byId(page, 'share-add-folder').click();
+    await byId(page, 'share-send').click();
+    await expect(byId(page, 'share-state')).toContainText('Shared with');
+    const parts = (await readCloudFiles(page)).filter(([, name]) => name.startsWith('media.'));
+    expect(parts).toHaveLength(1);
+    expect(await secondsIn(Buffer.from(parts[0][2], 'base64'))).toBeCloseTo(2, 1);
+    await byId(page, 'player-toggle').click();
+    await expect(byId(page, 'player-position')).toHaveText(/^0:0[12]/);
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
 
     await byId(page, 'recording-delete').click();
     await byId(page, 'confirm-accept').click();

@@ -1,8 +1,11 @@
-import { ALL_FORMATS, FilePathSource, Input } from 'mediabunny';
+import { ALL_FORMATS, BufferSource, FilePathSource, Input } from 'mediabunny';
 import type { Page } from '@playwright/test';
 
 /** Chromium's own test camera, and a microphone that beeps. Access still has to be granted. */
 export const FAKE_DEVICES = '--use-fake-device-for-media-stream=fps=5';
+
+export const secondsIn = (bytes: Uint8Array) =>
+  new Input({ source: new BufferSource(bytes), formats: ALL_FORMATS }).computeDuration();
 
 /** Clicks, and measures the file that is downloaded. */
 export async function downloadedClip(page: Page, click: () => Promise<void>) {

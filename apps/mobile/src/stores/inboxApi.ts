@@ -15,7 +15,7 @@ export const { useInboxQuery, useThreadQuery, useSharedItemQuery } = notebookApi
     }),
     sharedItem: build.query<SharedItem | null, ShareSource>({
       queryFn: reading(readSharedItem),
-      providesTags: ['bit', 'version', 'set', 'pace'],
+      providesTags: ['bit', 'version', 'set', 'pace', 'recording'],
     }),
   }),
 });

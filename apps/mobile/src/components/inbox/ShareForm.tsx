@@ -11,7 +11,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import type { Contact } from '@/services/sharing/addressBook';
 import { createShare } from '@/services/sharing/shareActions';
-import type { ShareSource } from '@/services/sharing/sharedItem';
+import { withOwnClip, type ShareSource } from '@/services/sharing/sharedItem';
 import { ContactList } from './ContactList';
 import { SharedItemCard } from './SharedItemCard';
 import { useOwnName } from './useOwnName';
@@ -20,14 +20,12 @@ interface ShareFormProps {
   source: ShareSource;
   item: SharedItem;
   isPitch: boolean;
-  /** Work that the item needs before it can be queued. */
-  prepare?: () => Promise<SharedItem>;
 }
 
-export function ShareForm({ source, item, isPitch, prepare }: ShareFormProps) {
+export function ShareForm({ source, item, isPitch }: ShareFormProps) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
-  const { sharing } = useServices();
+  const services = useServices();
   const attempt = useAttempt();
   const ownName = useOwnName();
   const [contact, setContact] = useState<Contact>();
@@ -38,8 +36,13 @@ export function ShareForm({ source, item, isPitch, prepare }: ShareFormProps) {
     setBusy(true);
     await attempt(async () => {
       if (!(await ownName.settle())) return;
-      const share = { ...source, item: (await prepare?.()) ?? item, isPitch, contact: to };
-      const shareId = await sharing.queue((tx) => createShare(tx, share));
+      const share = {
+        ...source,
+        item: await withOwnClip(services, source, item),
+        isPitch,
+        contact: to,
+      };
+      const shareId = await services.sharing.queue((tx) => createShare(tx, share));
       navigation.dispatch(StackActions.replace('SharedItem', { shareId }));
     });
     setBusy(false);

@@ -23,7 +23,7 @@ const secondsOf = (item: SharedItem) =>
 function Words({ title, body }: { title: string; body: string }) {
   return (
     <>
-      {title !== openingLine(body) && <AppText variant="rowTitle">{title}</AppText>}
+      {!!title && title !== openingLine(body) && <AppText variant="rowTitle">{title}</AppText>}
       {!!body && (
         <AppText variant="reading" selectable>
           {body}

@@ -12,7 +12,7 @@ import { useUndoable } from '@/hooks/useUndoable';
 import { recordingName } from './recordingText';
 
 export const PlayerHeader = memo(function PlayerHeader({ recording }: { recording: Recording }) {
-  const { t } = useTranslation('recordings');
+  const { t } = useTranslation(['recordings', 'inbox']);
   const navigation = useNavigation();
   const { notebook } = useServices();
   const confirm = useConfirm();
@@ -37,6 +37,13 @@ export const PlayerHeader = memo(function PlayerHeader({ recording }: { recordin
   return (
     <>
       <PushedHeader title={t('one')}>
+        <IconButton
+          icon="share-outline"
+          variant="chip"
+          label={t('inbox:form.share.title')}
+          testID="recording-share"
+          onPress={() => navigation.navigate('Share', { as: 'recording', itemId: recording.id })}
+        />
         <IconButton
           icon="pencil-outline"
           variant="chip"

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { QueryError } from '@/components/common/QueryError';
 import { Screen } from '@/components/common/Screen';
+import { ClipPlayer } from '@/components/inbox/ClipPlayer';
 import { Comments } from '@/components/inbox/Comments';
 import { PitchAnswer } from '@/components/inbox/PitchAnswer';
 import { SharedItemCard } from '@/components/inbox/SharedItemCard';
@@ -107,7 +108,9 @@ export function SharedItemScreen({ route: { params } }: ScreenProps<'SharedItem'
       <AppText role="status" variant="label" testID="share-state">
         {t(`state.${shareState(share)}`, share)}
       </AppText>
-      <SharedItemCard item={share.item} />
+      <SharedItemCard item={share.item}>
+        {share.item.type === 'recording' && <ClipPlayer clip={share.item} />}
+      </SharedItemCard>
       <PitchAnswer share={share} />
       <Comments thread={thread} />
       {isOwn && (

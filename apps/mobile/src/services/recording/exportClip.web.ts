@@ -2,7 +2,7 @@ import { isTrimmed, keptPart } from '@notebook/domain/recordings/trim';
 import { shareFile } from '../device/shareFile';
 import { mediaFile } from '../media/openMediaStore.web';
 import { convertToScratch, openInput } from './convert.web';
-import type { ExportClip } from './exportClip';
+import type { ClipRequest, ExportClip, StoreClip } from './exportClip';
 
 /** MP4 and M4A where the browser can encode them, since every editor and phone opens those. */
 async function formatFor(as: 'audio' | 'video') {
@@ -16,7 +16,7 @@ async function formatFor(as: 'audio' | 'video') {
     : { format: new library.WebMOutputFormat(), extension: 'webm' };
 }
 
-export const exportClip: ExportClip = async ({ recording, as, name, onProgress }) => {
+async function cutClip({ recording, as, name, onProgress }: Omit<ClipRequest, 'to'>) {
   const { startMs, endMs } = keptPart(recording);
   const choice = await formatFor(as);
   // Copying could only cut at a key frame.
@@ -36,12 +36,24 @@ export const exportClip: ExportClip = async ({ recording, as, name, onProgress }
       },
       onProgress,
     );
-    await shareFile({
-      uri: URL.createObjectURL(await clip.getFile()),
+    return {
+      file: await clip.getFile(),
       name: `${name}.${choice.extension}`,
       mimeType: choice.format.mimeType,
-    });
+    };
   } finally {
     input.dispose();
   }
+}
+
+export const exportClip: ExportClip = async (request) => {
+  const { file, ...named } = await cutClip(request);
+  await shareFile({ uri: URL.createObjectURL(file), ...named });
+};
+
+export const storeClip: StoreClip = async (recording, stem, media) => {
+  const cut = { recording, as: recording.kind, name: stem, onProgress: () => undefined };
+  const { file, name } = await cutClip(cut);
+  await media.write(name, (write) => file.stream().pipeTo(new WritableStream({ write })));
+  return name;
 };

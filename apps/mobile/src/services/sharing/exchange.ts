@@ -45,7 +45,9 @@ async function sendShare(link: Link, share: Stored<'share'>) {
   }
   const { item, senderName } = await notebook.write(async (tx) => {
     const source = { itemType: share.item.type, itemId: itemId ?? '', versionId };
-    const latest = (share.pitch !== 'passed' && (await readSharedItem(tx, source))) || share.item;
+    // A recording was cut once, and reading it again would name the whole original.
+    const follows = share.item.type !== 'recording' && share.pitch !== 'passed';
+    const latest = (follows && (await readSharedItem(tx, source))) || share.item;
     if (!isSame(latest, share.item)) await tx.patch('share', [id], { item: latest, queued: true });
     return { item: latest, senderName: (await readAddressBook(tx)).ownName };
   });

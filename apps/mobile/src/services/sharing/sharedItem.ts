@@ -1,8 +1,10 @@
 import { TITLE_MAX_CHARS } from '@notebook/domain/limits';
+import { keptPart, lengthMs } from '@notebook/domain/recordings/trim';
 import type { SharedItem } from '@notebook/domain/records/share';
 import { displayTitle, shorten } from '@notebook/domain/text/openingLine';
 import type { Reader } from '../db/reader';
 import { readPace } from '../material/pace';
+import type { BaseServices } from '../services';
 import { lengthOfVersion, readResolvedSet } from '../sets/readSet';
 
 export interface ShareSource {
@@ -35,8 +37,36 @@ async function sharedSet(db: Reader, { itemId }: ShareSource) {
   return { type: 'set' as const, title: shorten(set.name, TITLE_MAX_CHARS), entries };
 }
 
-/** What a recipient would get now. Null once it is deleted, and for a recording, which is cut once. */
-export async function readSharedItem(db: Reader, source: ShareSource): Promise<SharedItem | null> {
-  if (source.itemType === 'recording') return null;
-  return source.itemType === 'bit' ? sharedBit(db, source) : sharedSet(db, source);
+/** Its `file` is still the whole original, until `withOwnClip` has cut it. */
+async function sharedRecording(db: Reader, { itemId }: ShareSource) {
+  const recording = await db.get('recording', itemId);
+  if (!recording || recording.deleted) return null;
+  const { kind, file, name } = recording;
+  const durationMs = lengthMs(keptPart(recording));
+  return {
+    type: 'recording' as const,
+    title: shorten(name, TITLE_MAX_CHARS),
+    kind,
+    durationMs,
+    file,
+  };
+}
+
+const READERS = { bit: sharedBit, set: sharedSet, recording: sharedRecording };
+
+/** What a recipient would get now. Null once it is deleted. */
+export const readSharedItem = (db: Reader, source: ShareSource): Promise<SharedItem | null> =>
+  READERS[source.itemType](db, source);
+
+/** Gives a recording a file that holds only its trimmed part. Other items need nothing. */
+export async function withOwnClip(
+  { notebook, media, newId }: BaseServices,
+  { itemId }: ShareSource,
+  item: SharedItem,
+): Promise<SharedItem> {
+  if (item.type !== 'recording') return item;
+  const recording = await notebook.read((db) => db.get('recording', itemId));
+  if (!recording) throw new Error('The recording is no longer here.');
+  const { storeClip } = await import('../recording/exportClip');
+  return { ...item, file: await storeClip(recording, newId(), media) };
 }
