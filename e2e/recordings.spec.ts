@@ -120,7 +120,6 @@ test(
     let page = await profile.open('/');
     await capture(page, 'My gym sent a card. It says they miss me.');
     await byId(page, 'bit-row').click();
-    await byId(page, 'bit-details').click();
     await byId(page, 'bit-practice').click();
     await byId(page, 'record-choice-audio').click();
     await byId(page, 'practice-start').click();
