@@ -12,7 +12,7 @@ export async function findChromium() {
   if (chosen) {
     return existsSync(chosen) ? chosen : stop(`CHROMIUM_PATH is ${chosen}, which does not exist.`);
   }
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders = String(process.env.PATH ?? '').split(path.delimiter);
   const onPath = COMMANDS.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const { chromium } = await import('@playwright/test');
   return [...onPath, chromium.executablePath()].find((file) => existsSync(file));

@@ -7,7 +7,7 @@ export const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 /**
  * Runs a command line with its output shown, and says whether it succeeded.
  * @param {string} command
- * @param {{ cwd?: string, env?: NodeJS.ProcessEnv }} [options]
+ * @param {{ cwd?: string, env?: Record<string, string> }} [options]
  * @returns {Promise<boolean>}
  */
 export function run(command, { cwd = ROOT, env } = {}) {

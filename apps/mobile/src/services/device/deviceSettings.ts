@@ -1,6 +1,5 @@
-import { count } from '@notebook/domain/records/fields';
+import { count, instant } from '@notebook/domain/records/fields';
 import { DEFAULT_CUE_SEC } from '@notebook/domain/stage/showPlan';
-import { instant } from '@notebook/domain/records/fields';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { ACCENTS, BIT_FONTS } from '@/theme';
