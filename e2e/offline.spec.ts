@@ -64,6 +64,14 @@ test(
       files,
     );
     expect(missing.flat()).toEqual([]);
+
+    // The recogniser loads its files from a worker of its own.
+    const photo = await byId(page, 'bit-body').screenshot();
+    await page.goto('/import');
+    const chooser = page.waitForEvent('filechooser');
+    await byId(page, 'import-photos').click();
+    await (await chooser).setFiles({ name: 'page.png', mimeType: 'image/png', buffer: photo });
+    await expect(byId(page, 'import-piece')).toContainText('router blinks', { timeout: 60_000 });
   },
 );
 

@@ -4,7 +4,8 @@ import { Press, type PressProps } from '@/components/ui/Press';
 import { CORNER, SPACE, TARGET_PT, useTheme } from '@/theme';
 import { TvText, useTvUnit } from './TvText';
 
-const RING_PT = 3;
+const RING_PT = 4;
+const UNDERLINED = { textDecorationLine: 'underline' } as const;
 
 interface TvButtonProps extends Omit<PressProps, 'style' | 'lip'> {
   label?: string;
@@ -40,12 +41,12 @@ export function TvButton({ label, first, current, children, ...rest }: TvButtonP
         paddingVertical: SPACE.xs * unit,
         borderRadius: CORNER.cell * unit,
         borderWidth: RING_PT * unit,
-        borderColor: focused ? colors.text : 'transparent',
-        backgroundColor: current ? accent.fill : colors.card,
+        borderColor: focused ? accent.text : 'transparent',
+        backgroundColor: focused ? accent.highlight : colors.card,
       }}
     >
       {!!label && (
-        <TvText variant="barTitle" tone={current ? 'onAccent' : 'main'}>
+        <TvText variant="barTitle" tone={current ? 'accent' : 'main'} style={current && UNDERLINED}>
           {label}
         </TvText>
       )}

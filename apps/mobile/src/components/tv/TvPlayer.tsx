@@ -11,12 +11,15 @@ import { recordingName, timeText } from '@/components/recordings/recordingText';
 import { useAudioEngine } from '@/components/recordings/useAudioEngine';
 import { useTransport } from '@/components/recordings/useTransport';
 import { useVideoEngine } from '@/components/recordings/useVideoEngine';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { SPACE } from '@/theme';
 import { TvButton } from './TvButton';
-import { TvText } from './TvText';
+import { TvText, useTvUnit } from './TvText';
 
 const SKIP_SEC = 10;
+const MICROPHONE_PT = 120;
 
 interface MediaProps {
   recording: Recording;
@@ -51,6 +54,7 @@ function Controls({
           {captionAt(recording.transcript, positionMs)}
         </TvText>
       </View>
+      <ProgressBar label={t('recordings:player.position')} value={playedMs / Math.max(1, lengthMs(part))} />
       <View style={styles.controls}>
         <TvButton label={t('back', { seconds: SKIP_SEC })} onPress={() => skip(-SKIP_SEC)} />
         <TvButton first label={t(playing ? 'pause' : 'play')} testID="tv-play" onPress={toggle} />
@@ -68,7 +72,8 @@ function Controls({
 
 function Audio({ recording, uri }: MediaProps) {
   const engine = useAudioEngine({ uri, title: recordingName(recording) });
-  return <Controls recording={recording} engine={engine} />;
+  const size = MICROPHONE_PT * useTvUnit();
+  return <Controls recording={recording} engine={engine}><View style={styles.sound}><Icon name="mic-outline" size={size} tone="accent" /></View></Controls>;
 }
 
 function Video({ recording, uri }: MediaProps) {
@@ -99,6 +104,7 @@ export function TvPlayer({ recording }: { recording: Recording }) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'center', gap: SPACE.sm },
+  sound: { alignItems: 'center' },
   picture: { flex: 1 },
   video: { position: 'absolute', width: '100%', height: '100%' },
   caption: { textAlign: 'center' },
