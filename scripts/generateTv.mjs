@@ -1,6 +1,14 @@
 // Generates the Apple TV and Android TV projects in a copy, since they need another React Native.
 import { execSync } from 'node:child_process';
-import { appendFileSync, cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { ensureInstalled } from './lib/install.mjs';
 import { APP, ROOT } from './lib/project.mjs';
@@ -10,7 +18,11 @@ const REACT_NATIVE_TV = 'npm:react-native-tvos@0.86.0-2';
 const TV_PLUGIN = { name: '@react-native-tvos/config-tv', version: '0.1.6' };
 const PLUGINS = ['expo-splash-screen', 'expo-sqlite', 'expo-localization', 'expo-video'];
 /** No tvOS side, yet needed: the first does without one, and the others are Android's cloud. */
-const KEPT = ['expo-haptics', 'react-native-cloud-storage', '@react-native-google-signin/google-signin'];
+const KEPT = [
+  'expo-haptics',
+  'react-native-cloud-storage',
+  '@react-native-google-signin/google-signin',
+];
 
 /** @param {string} file @param {(json: any) => void} change */
 function editJson(file, change) {
@@ -22,7 +34,9 @@ function editJson(file, change) {
 /** Whether a library has native code that does not build for a TV. @param {string} name */
 function isForPhonesOnly(name) {
   const specs = [ROOT, APP]
-    .flatMap((home) => ['', 'ios', 'apple'].map((sub) => path.join(home, 'node_modules', name, sub)))
+    .flatMap((home) =>
+      ['', 'ios', 'apple'].map((sub) => path.join(home, 'node_modules', name, sub)),
+    )
     .filter((folder) => existsSync(folder))
     .flatMap((folder) => readdirSync(folder).map((file) => path.join(folder, file)))
     .filter((file) => file.endsWith('.podspec'));
@@ -42,7 +56,9 @@ for (const file of output('git ls-files -z').split('\0').filter(Boolean)) {
   cpSync(path.join(ROOT, file), path.join(copy, file));
 }
 
-const { _internal, sdkVersion, ...config } = JSON.parse(output('npx expo config --json --type public', APP));
+const { _internal, sdkVersion, ...config } = JSON.parse(
+  output('npx expo config --json --type public', APP),
+);
 config.plugins = [
   [TV_PLUGIN.name, { isTV: true, androidTVBanner: './assets/icon.png' }],
   ...config.plugins.filter((/** @type {any} */ plugin) => PLUGINS.includes([plugin].flat()[0])),

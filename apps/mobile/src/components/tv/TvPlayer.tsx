@@ -54,7 +54,10 @@ function Controls({
           {captionAt(recording.transcript, positionMs)}
         </TvText>
       </View>
-      <ProgressBar label={t('recordings:player.position')} value={playedMs / Math.max(1, lengthMs(part))} />
+      <ProgressBar
+        label={t('recordings:player.position')}
+        value={playedMs / Math.max(1, lengthMs(part))}
+      />
       <View style={styles.controls}>
         <TvButton label={t('back', { seconds: SKIP_SEC })} onPress={() => skip(-SKIP_SEC)} />
         <TvButton first label={t(playing ? 'pause' : 'play')} testID="tv-play" onPress={toggle} />
@@ -73,7 +76,13 @@ function Controls({
 function Audio({ recording, uri }: MediaProps) {
   const engine = useAudioEngine({ uri, title: recordingName(recording) });
   const size = MICROPHONE_PT * useTvUnit();
-  return <Controls recording={recording} engine={engine}><View style={styles.sound}><Icon name="mic-outline" size={size} tone="accent" /></View></Controls>;
+  return (
+    <Controls recording={recording} engine={engine}>
+      <View style={styles.sound}>
+        <Icon name="mic-outline" size={size} tone="accent" />
+      </View>
+    </Controls>
+  );
 }
 
 function Video({ recording, uri }: MediaProps) {

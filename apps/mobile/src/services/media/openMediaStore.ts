@@ -1,6 +1,7 @@
 import { checkedMediaName, isMediaName } from '@notebook/domain/records/mediaName';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { Fill, OpenMediaStore } from './mediaStore';
 
 function made(directory: Directory): Directory {
@@ -8,7 +9,9 @@ function made(directory: Directory): Directory {
   return directory;
 }
 
-const mediaFolder = () => made(new Directory(Paths.document, 'media'));
+// Apple TV lets an app write to its cache only.
+const mediaFolder = () =>
+  made(new Directory(Platform.isTV ? Paths.cache : Paths.document, 'media'));
 const scratchRoot = () => made(new Directory(Paths.cache, 'scratch'));
 
 export const mediaFile = (name: string) => new File(mediaFolder(), checkedMediaName(name));
