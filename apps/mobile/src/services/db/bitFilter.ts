@@ -20,8 +20,8 @@ export const ALL_BITS: BitFilter = { query: '', labelIds: [], status: null, sort
 export const matchExpression = (terms: Term[]) =>
   terms.map(({ words, open }) => `"${words.join(' ')}"${open ? '*' : ''}`).join(' ') || '""';
 
-/** `FROM … WHERE …` for the bits that pass a filter, with their rows as `b`. */
-export function matchingBits({ query, labelIds, status }: BitFilter) {
+/** `FROM … WHERE …` for the bits that pass a filter, with their figures as `b`. */
+export function matchingBits({ query, labelIds, status, sort }: BitFilter) {
   const conditions = ['TRUE'];
   const params: SqlValue[] = [];
   const need = (condition: string, value: SqlValue) => {
@@ -38,8 +38,9 @@ export function matchingBits({ query, labelIds, status }: BitFilter) {
       id,
     );
   }
+  const figures = sort === 'title' ? 'bit_rows' : 'bit_figures';
   const tables = searching
-    ? 'bit_search CROSS JOIN bit_rows b INDEXED BY bit_rows_figures ON b.n = bit_search.rowid'
+    ? `bit_search CROSS JOIN ${figures} b ON b.n = bit_search.rowid`
     : 'bit_rows b';
   return { from: `FROM ${tables} WHERE ${conditions.join(' AND ')}`, params };
 }

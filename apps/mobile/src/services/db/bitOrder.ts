@@ -50,11 +50,15 @@ async function readRanked(db: Reader, { filter, offset, limit }: Stretch): Promi
     [...params, match, match, ...params],
   );
   const { count, totalSeconds } = found ?? NOTHING;
-  const rest = new Set(numbersIn(found?.anywhere).reverse());
-  const leading = numbersIn(found?.inTitle)
-    .reverse()
-    .filter((n) => rest.delete(n));
-  return { count, totalSeconds, numbers: [...leading, ...rest].slice(offset, offset + limit) };
+  const inTitle = new Set(numbersIn(found?.inTitle));
+  const anywhere = numbersIn(found?.anywhere);
+  // The titles' index knows nothing of the other filters.
+  const passing = new Set(anywhere.filter((n) => inTitle.has(n)));
+  const numbers = anywhere
+    .filter((n) => !inTitle.has(n))
+    .concat([...inTitle].filter((n) => passing.has(n)))
+    .reverse();
+  return { count, totalSeconds, numbers: numbers.slice(offset, offset + limit) };
 }
 
 export async function readOrder(db: Reader, stretch: Stretch): Promise<Order> {

@@ -17,6 +17,8 @@ const PREVIEW_MAX_CHARS = 160;
 const BITS_PER_STEP = 500;
 /** What FTS5 gathers before it writes. At its default, a bulk write goes mostly into merging. */
 const INDEX_BUFFER_BYTES = 8_000_000;
+const COPY_FIGURES = `INSERT OR REPLACE INTO bit_figures
+  SELECT n, seconds, status, rating_count, rating_mean, created_at, updated_at FROM bit_rows`;
 
 async function affectedBitIds(changes: Change[], db: Reader): Promise<string[]> {
   const renamedLabelIds = changesOf(changes, 'label')
@@ -90,9 +92,14 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
   const stale = found.filter(({ listed }) => listed).map(({ n }) => [n]);
   return [
     { sql: 'DELETE FROM bit_rows WHERE n = ?', rows: stale },
+    { sql: 'DELETE FROM bit_figures WHERE n = ?', rows: stale },
     { sql: 'DELETE FROM bit_search WHERE rowid = ?', rows: stale },
     { sql: 'DELETE FROM bit_title_search WHERE rowid = ?', rows: stale },
     { sql: 'INSERT INTO bit_rows VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', rows },
+    {
+      sql: `${COPY_FIGURES} WHERE n IN ${JSON_LIST}`,
+      rows: [[JSON.stringify(rows.map(([n]) => n))]],
+    },
     { sql: 'INSERT INTO bit_search (rowid, text) VALUES (?, ?)', rows: documents },
     { sql: 'INSERT INTO bit_title_search (rowid, text) VALUES (?, ?)', rows: titles },
   ];
@@ -124,9 +131,13 @@ export const bitRows: Projection = {
       rating_count INTEGER NOT NULL, rating_mean REAL,
       created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL
     );
-    CREATE INDEX bit_rows_updated ON bit_rows (updated_at);
-    CREATE INDEX bit_rows_figures ON bit_rows
-      (n, status, seconds, updated_at, created_at, rating_mean, rating_count)`,
+    CREATE INDEX bit_rows_updated ON bit_rows (updated_at)`,
+    // Counting a search's hits looks up each one, which is fastest in a narrow table of its own.
+    bit_figures: `CREATE TABLE bit_figures (
+      n INTEGER PRIMARY KEY, seconds INTEGER NOT NULL, status TEXT NOT NULL,
+      rating_count INTEGER NOT NULL, rating_mean REAL,
+      created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL
+    )`,
     bit_search: `CREATE VIRTUAL TABLE bit_search USING fts5 (
       text, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
     );
@@ -139,6 +150,8 @@ export const bitRows: Projection = {
     for (const bitIds of inChunks(await affectedBitIds(changes, db), BITS_PER_STEP)) {
       await run(await statementsFor(bitIds, db));
     }
-    if (changesOf(changes, 'pace').length > 0) await run([await estimatesAtNewPace(db)]);
+    if (changesOf(changes, 'pace').length > 0) {
+ await run([await estimatesAtNewPace(db), { sql: COPY_FIGURES, rows: [[]] }]);
+}
   },
 };
