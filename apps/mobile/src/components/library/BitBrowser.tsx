@@ -56,7 +56,7 @@ export function BitBrowser(props: BitBrowserProps) {
   const { filter, onFilterChange, renderRow, testIDPrefix, renderHeader, empty, ref } = props;
   const { t } = useTranslation('library');
   const styles = useStyles(makeStyles);
-  const { filterKey, page, slots, showFrom, error, refetch } = useBitList(filter);
+  const { filterKey, page, slots, atRest, showFrom, error, refetch } = useBitList(filter);
   const { data: labels } = useLabelsQuery();
   const labelsById = useMemo(() => new Map(labels?.map((label) => [label.id, label])), [labels]);
   const [filtering, setFiltering] = useState(false);
@@ -79,6 +79,7 @@ export function BitBrowser(props: BitBrowserProps) {
   const change = useCallback((changes: Partial<BitFilter>) => {
     latest.current.onFilterChange({ ...latest.current.filter, ...changes });
   }, []);
+  const changeQuery = useCallback((query: string) => change({ query }), [change]);
 
   // A label that is deleted or merged away has no chip left to switch it off.
   useEffect(() => {
@@ -95,6 +96,7 @@ export function BitBrowser(props: BitBrowserProps) {
           id={`${testIDPrefix}-list`}
           listRef={list}
           slots={slots}
+          atRest={atRest}
           renderRow={renderRow}
           onShowFrom={showFrom}
         />
@@ -135,7 +137,7 @@ export function BitBrowser(props: BitBrowserProps) {
             label={t('search')}
             value={filter.query}
             maxLength={QUERY_MAX_CHARS}
-            onChangeText={(query) => change({ query })}
+            onChangeText={changeQuery}
             boxStyle={styles.fill}
           />
           <IconButton

@@ -9,14 +9,17 @@ export type BitListRef = FlashListRef<BitRow | null>;
 interface BitListProps {
   listRef: RefObject<BitListRef | null>;
   slots: (BitRow | null)[];
+  /** A long list that has not been scrolled yet. */
+  atRest: boolean;
   renderRow: (row: BitRow) => ReactElement;
   onShowFrom: (firstVisible: number) => void;
   /** Rows get the ids `${id}-0`, `${id}-1` and so on, for the arrow keys to find. */
   id: string;
 }
 
-/** Half of FlashList's own figure for browsers: each key in the search box redraws all of it. */
 const DRAW_AHEAD_PT = 250;
+/** Each key in the search box redraws every row, so little is drawn out of sight until it moves. */
+const DRAW_AHEAD_AT_REST_PT = 50;
 
 /** By position, so that the list stays put when an edited bit moves to its top. */
 const slotKey = (_row: BitRow | null, index: number) => String(index);
@@ -24,6 +27,7 @@ const slotKey = (_row: BitRow | null, index: number) => String(index);
 export const BitList = memo(function BitList({
   listRef,
   slots,
+  atRest,
   renderRow,
   onShowFrom,
   id,
@@ -42,7 +46,7 @@ export const BitList = memo(function BitList({
       data={slots}
       keyExtractor={slotKey}
       renderItem={renderItem}
-      drawDistance={DRAW_AHEAD_PT}
+      drawDistance={atRest ? DRAW_AHEAD_AT_REST_PT : DRAW_AHEAD_PT}
       onScroll={follow}
       onEndReached={follow}
       onEndReachedThreshold={0}

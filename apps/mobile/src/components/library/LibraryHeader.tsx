@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { TabHeader } from '@/components/common/TabHeader';
@@ -32,6 +32,7 @@ export function LibraryHeader({
   const { notebook } = useServices();
   const attempt = useAttempt();
   const [sheet, setSheet] = useState<'menu' | 'labels' | null>(null);
+  const openMenu = useCallback(() => setSheet('menu'), []);
   const close = () => setSheet(null);
   const { selected, select, stop } = selection;
 
@@ -68,7 +69,7 @@ export function LibraryHeader({
           icon="ellipsis-horizontal"
           variant="chip"
           label={t('more')}
-          onPress={() => setSheet('menu')}
+          onPress={openMenu}
         />
         <IconButton
           testID="bit-new"
@@ -78,32 +79,38 @@ export function LibraryHeader({
           onPress={onNew}
         />
       </TabHeader>
-      <MenuSheet
-        open={sheet === 'menu'}
-        onClose={close}
-        title={t('title')}
-        items={[
-          {
-            label: t('select.start'),
-            icon: 'checkbox-outline',
-            testID: 'library-select',
-            onPress: () => select([]),
-          },
-          {
-            label: t('labels.title'),
-            icon: 'pricetags-outline',
-            testID: 'library-labels',
-            onPress: () => setSheet('labels'),
-          },
-          {
-            label: t('importing:title'),
-            icon: 'download-outline',
-            testID: 'library-import',
-            onPress: onImport,
-          },
-          HAS_SHORTCUTS && { label: t('keys.title'), icon: 'keypad-outline', onPress: onShowKeys },
-        ]}
-      />
+      {sheet === 'menu' && (
+        <MenuSheet
+          open
+          onClose={close}
+          title={t('title')}
+          items={[
+            {
+              label: t('select.start'),
+              icon: 'checkbox-outline',
+              testID: 'library-select',
+              onPress: () => select([]),
+            },
+            {
+              label: t('labels.title'),
+              icon: 'pricetags-outline',
+              testID: 'library-labels',
+              onPress: () => setSheet('labels'),
+            },
+            {
+              label: t('importing:title'),
+              icon: 'download-outline',
+              testID: 'library-import',
+              onPress: onImport,
+            },
+            HAS_SHORTCUTS && {
+              label: t('keys.title'),
+              icon: 'keypad-outline',
+              onPress: onShowKeys,
+            },
+          ]}
+        />
+      )}
       {sheet === 'labels' && <LabelsSheet onClose={close} />}
     </>
   );

@@ -24,12 +24,19 @@ export function useBitList(filter: BitFilter) {
   if (reach.pageKey !== pageKey || reach.end < end) setReach({ pageKey, end });
   const slots = useMemo(() => (page ? slotsFor(page, reach.end) : []), [page, reach.end]);
 
-  const showFrom = useCallback((firstVisible: number) => {
-    const next = windowAround(firstVisible);
-    setPlace((old) =>
-      old.offset === next.offset && old.limit === next.limit ? old : { ...old, ...next },
-    );
-  }, []);
+  // A first window that holds every row has nowhere to move.
+  const hasMore = page !== undefined && page.count > FIRST_WINDOW.limit;
+  const showFrom = useCallback(
+    (firstVisible: number) => {
+      if (!hasMore) return;
+      const next = windowAround(firstVisible);
+      setPlace((old) =>
+        old.offset === next.offset && old.limit === next.limit ? old : { ...old, ...next },
+      );
+    },
+    [hasMore],
+  );
+  const atRest = hasMore && limit === FIRST_WINDOW.limit && slots.length <= limit;
 
-  return { filterKey, page, slots, showFrom, error, refetch };
+  return { filterKey, page, slots, atRest, showFrom, error, refetch };
 }

@@ -35,7 +35,10 @@ export function LibraryScreen() {
   const selectedIds = useMemo(() => selected && [...selected], [selected]);
   const openBitId = useOpenDetail('bitId');
 
-  const newBit = () => navigation.navigate('Bit', { bitId: newId(), isNew: true });
+  const newBit = useCallback(
+    () => navigation.navigate('Bit', { bitId: newId(), isNew: true }),
+    [navigation, newId],
+  );
   const openImport = () => navigation.navigate('Import');
   const showKeys = () => setShowingKeys(true);
   useLibraryKeys({

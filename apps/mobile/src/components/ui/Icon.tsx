@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '@/theme';
 import { inksOf, type Ink } from './ink';
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'second', color }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'second', color }: IconProps) {
   const inks = useStyles(inksOf);
   // The box keeps its place while the icon font loads.
   return (
@@ -21,4 +22,4 @@ export function Icon({ name, size = 20, tone = 'second', color }: IconProps) {
       <Ionicons name={name} size={size} color={color ?? inks[tone]} />
     </View>
   );
-}
+});

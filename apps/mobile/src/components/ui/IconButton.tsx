@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { CORNER, TARGET_PT, useStyles, type Theme } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -20,7 +21,7 @@ interface IconButtonProps extends Omit<PressProps, 'children' | 'lip' | 'style'>
   tone?: Ink;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   variant = 'plain',
@@ -39,7 +40,7 @@ export function IconButton({
       <Icon name={icon} tone={tone ?? INKS[variant]} />
     </Press>
   );
-}
+});
 
 const makeStyles = ({ colors, accent }: Theme) =>
   StyleSheet.create({

@@ -37,7 +37,8 @@ export function Press({
   ...rest
 }: PressProps) {
   const styles = useStyles(makeStyles);
-  const corner = { borderRadius: StyleSheet.flatten(style)?.borderRadius };
+  const borderRadius = StyleSheet.flatten(style)?.borderRadius;
+  const corner = borderRadius !== undefined && { borderRadius };
   const press = () => {
     haptic('tap');
     onPress?.();

@@ -13,20 +13,24 @@ interface ReadingRowProps extends Omit<PressProps, 'lip' | 'style' | 'outerStyle
 /** A row of a long list. It runs edge to edge and brings its own side gutter. */
 export function ReadingRow({ leading, trailing, selected, children, ...rest }: ReadingRowProps) {
   const styles = useStyles(makeStyles);
-  const content = (
+  // Long lists pay for each view, so a row with nothing in front has one fewer.
+  const content = leading ? (
     <>
       {leading}
       <View style={styles.text}>{children}</View>
     </>
+  ) : (
+    children
   );
+  const surface = [styles.content, leading ? styles.beside : styles.stacked];
   return (
     <View style={[styles.row, selected && styles.selected]}>
       {rest.onPress ? (
-        <Press {...rest} outerStyle={styles.grow} style={styles.content}>
+        <Press {...rest} outerStyle={styles.grow} style={surface}>
           {content}
         </Press>
       ) : (
-        <View testID={rest.testID} style={[styles.grow, styles.content]}>
+        <View testID={rest.testID} style={[styles.grow, surface]}>
           {content}
         </View>
       )}
@@ -47,10 +51,9 @@ const makeStyles = ({ colors, accent }: Theme) =>
     selected: { backgroundColor: accent.highlight },
     marker: { position: 'absolute', top: 0, bottom: 0, width: 3, backgroundColor: accent.text },
     grow: { flex: 1 },
+    beside: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    stacked: { justifyContent: 'center', gap: SPACE.xs },
     content: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACE.md,
       minHeight: TARGET_PT,
       paddingVertical: SPACE.md,
       paddingHorizontal: SPACE.gutter,

@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SHADOW } from '@/theme';
@@ -12,8 +13,10 @@ interface SearchBoxProps extends InputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchBox({ label, boxStyle, ...rest }: SearchBoxProps) {
+export const SearchBox = memo(function SearchBox({ label, boxStyle, ...rest }: SearchBoxProps) {
   const { t } = useTranslation();
+  const { onChangeText } = rest;
+  const clear = useCallback(() => onChangeText(''), [onChangeText]);
   return (
     <Input
       role="searchbox"
@@ -27,15 +30,11 @@ export function SearchBox({ label, boxStyle, ...rest }: SearchBoxProps) {
       leading={<Icon name="search" size={18} tone="quiet" />}
       trailing={
         rest.value !== '' && (
-          <IconButton
-            icon="close-circle"
-            label={t('clearSearch')}
-            onPress={() => rest.onChangeText('')}
-          />
+          <IconButton icon="close-circle" label={t('clearSearch')} onPress={clear} />
         )
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ box: { boxShadow: SHADOW.field } });

@@ -1,6 +1,7 @@
 import type { LabelColor } from '@notebook/domain/records/label';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER, SPACE, useTheme, type Tone } from '@/theme';
+import { CORNER, SPACE, useStyles, type Theme, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -12,34 +13,50 @@ interface TagProps {
   testID?: string;
 }
 
-export function Tag({ label, color, tone = 'accent', icon, testID }: TagProps) {
-  const { labels, tones } = useTheme();
+export const Tag = memo(function Tag({ label, color, tone = 'accent', icon, testID }: TagProps) {
+  const { labels, tones } = useStyles(makeTints);
   const tint = color ? labels[color] : tones[tone];
+  // Without an icon the text is its own outline: a list draws many of these.
+  const text = (
+    <AppText
+      variant="tag"
+      numberOfLines={1}
+      testID={testID}
+      style={[styles.label, tint.ink, !icon && [styles.outline, tint.line]]}
+    >
+      {label}
+    </AppText>
+  );
+  if (!icon) return text;
   return (
-    <View style={[styles.tag, { borderColor: tint.line }]}>
-      {icon && <Icon name={icon} size={13} color={tint.text} />}
-      <AppText
-        variant="tag"
-        numberOfLines={1}
-        testID={testID}
-        style={[styles.label, { color: tint.text }]}
-      >
-        {label}
-      </AppText>
+    <View style={[styles.outline, styles.withIcon, tint.line]}>
+      <Icon name={icon} size={13} color={tint.ink.color} />
+      {text}
     </View>
   );
+});
+
+function tintStyles<Name extends string>(tints: Record<Name, { text: string; line: string }>) {
+  const sheet = ({ text, line }: (typeof tints)[Name]) =>
+    StyleSheet.create({ ink: { color: text }, line: { borderColor: line } });
+  const names = Object.keys(tints) as Name[];
+  const sheets = Object.fromEntries(names.map((name) => [name, sheet(tints[name])]));
+  return sheets as Record<Name, ReturnType<typeof sheet>>;
 }
 
+const makeTints = ({ labels, tones }: Theme) => ({
+  labels: tintStyles(labels),
+  tones: tintStyles(tones),
+});
+
 const styles = StyleSheet.create({
-  tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  outline: {
     flexShrink: 1,
-    gap: SPACE.xs,
     paddingVertical: 1,
     paddingHorizontal: 7,
     borderRadius: CORNER.round,
     borderWidth: 1,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   label: { flexShrink: 1 },
 });

@@ -41,6 +41,6 @@ export function matchingBits({ query, labelIds, status, sort }: BitFilter) {
   const figures = sort === 'title' ? 'bit_rows' : 'bit_figures';
   const tables = searching
     ? `bit_search CROSS JOIN ${figures} b ON b.n = bit_search.rowid`
-    : 'bit_rows b';
+    : `${figures} b`;
   return { from: `FROM ${tables} WHERE ${conditions.join(' AND ')}`, params };
 }

@@ -3,8 +3,8 @@ import type { TrackRecord } from '@notebook/domain/ratings/trackRecord';
 import type { BitStatus } from '@notebook/domain/records/bit';
 import { locateHit, type Hit } from '@notebook/domain/search/hit';
 import { isSearch, parseQuery } from '@notebook/domain/search/query';
+import { sourcesOf } from '@notebook/domain/search/sources';
 import { matchingBits, type BitFilter } from './bitFilter';
-import { readMaterial } from './bitMaterial';
 import { readOrder, type Stretch, type Totals } from './bitOrder';
 import { JSON_LIST } from './driver';
 import type { Reader } from './reader';
@@ -39,32 +39,39 @@ export interface BitPage extends Totals {
 const IN_GIVEN_ORDER =
   'FROM json_each(?) wanted CROSS JOIN bit_rows b ON b.n = wanted.value ORDER BY wanted.key';
 
+// One JSON value crosses from the database far faster than a dozen columns a row.
+const ROW = `json_object(
+  'id', b.id, 'versionId', version_id, 'title', title, 'preview', preview, 'status', status,
+  'labelIds', json(label_ids), 'seconds', seconds,
+  'estimated', json(iif(target_sec IS NULL, 'true', 'false')),
+  'record', json_object('count', rating_count, 'mean', rating_mean),
+  'updatedAt', updated_at, 'hit', NULL
+) AS row`;
+
 async function readRows(db: Reader, numbers: number[]): Promise<BitRow[]> {
-  // One JSON value crosses from the database far faster than a dozen columns a row.
-  const rows = await db.sql<{ row: string }>(
-    `SELECT json_object(
-       'id', b.id, 'versionId', version_id, 'title', title, 'preview', preview, 'status', status,
-       'labelIds', json(label_ids), 'seconds', seconds,
-       'estimated', json(iif(target_sec IS NULL, 'true', 'false')),
-       'record', json_object('count', rating_count, 'mean', rating_mean),
-       'updatedAt', updated_at, 'hit', NULL
-     ) AS row
-     ${IN_GIVEN_ORDER}`,
-    [JSON.stringify(numbers)],
-  );
+  const rows = await db.sql<{ row: string }>(`SELECT ${ROW} ${IN_GIVEN_ORDER}`, [
+    JSON.stringify(numbers),
+  ]);
   return rows.map(({ row }) => JSON.parse(row) as BitRow);
 }
 
-async function withHits(db: Reader, rows: BitRow[], query: string): Promise<BitRow[]> {
-  const terms = parseQuery(query);
-  const bits = await db.getMany(
-    'bit',
-    rows.map(({ id }) => id),
+/** The rows and their texts come in one trip, since each trip can wait behind a frame. */
+async function readHits(db: Reader, numbers: number[], query: string): Promise<BitRow[]> {
+  const found = await db.sql<Record<'row' | 'bit' | 'versions' | 'labelNames', string>>(
+    `SELECT ${ROW},
+       (SELECT data FROM records WHERE n = b.n) AS bit,
+       (SELECT json_group_array(json(data)) FROM records WHERE NOT deleted
+          AND n IN (SELECT n FROM refs WHERE kind = 'version' AND target = b.id)) AS versions,
+       (SELECT json_group_array(data ->> 'name') FROM records WHERE kind = 'label' AND NOT deleted
+          AND id IN (SELECT value FROM json_each(b.label_ids))) AS labelNames
+     ${IN_GIVEN_ORDER}`,
+    [JSON.stringify(numbers)],
   );
-  const material = await readMaterial(db, [...bits.values()]);
-  const sources = new Map(material.map(({ bit, sources }) => [bit.id, sources]));
-  return rows.map((row) => {
-    const hit = locateHit(row.title, sources.get(row.id) ?? [], terms);
+  const terms = parseQuery(query);
+  return found.map(({ bit, versions, labelNames, ...columns }) => {
+    const row = JSON.parse(columns.row) as BitRow;
+    const sources = sourcesOf(JSON.parse(bit), JSON.parse(versions), JSON.parse(labelNames));
+    const hit = locateHit(row.title, sources, terms);
     return { ...row, hit: hit && { ...hit, query } };
   });
 }
@@ -72,14 +79,9 @@ async function withHits(db: Reader, rows: BitRow[], query: string): Promise<BitR
 export async function readBitPage(db: Reader, stretch: Stretch): Promise<BitPage> {
   const { filter, offset } = stretch;
   const { numbers, ...totals } = await readOrder(db, stretch);
-  const rows = await readRows(db, numbers);
   const { query } = filter;
-  return {
-    ...totals,
-    filter,
-    offset,
-    rows: isSearch(query) ? await withHits(db, rows, query) : rows,
-  };
+  const rows = await (isSearch(query) ? readHits(db, numbers, query) : readRows(db, numbers));
+  return { ...totals, filter, offset, rows };
 }
 
 /** Every bit that passes the filter, in the list's order. */

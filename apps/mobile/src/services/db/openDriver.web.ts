@@ -2,11 +2,24 @@ import { wrap } from 'comlink';
 import type { OpenDriver, SqlDriver, SqlValue } from './driver';
 import { claimTabLock } from './tabLock.web';
 
+declare global {
+  interface Window {
+    /** The built page starts this before the app's script arrives (scripts/lib/earlyWorker.mjs). */
+    earlySqliteWorker?: Worker;
+  }
+}
+
+function takeWorker(): Worker {
+  const early = window.earlySqliteWorker;
+  delete window.earlySqliteWorker;
+  return early ?? new Worker(new URL('./sqlite.worker', window.location.href));
+}
+
 export const openDriver: OpenDriver = async (options) => {
   const releaseLock = await claimTabLock(options);
   // The browser may say no; the notebook works either way.
   void navigator.storage.persist();
-  const worker = new Worker(new URL('./sqlite.worker', window.location.href));
+  const worker = takeWorker();
   const remote = wrap<SqlDriver>(worker);
   const stop = () => {
     worker.terminate();

@@ -29,21 +29,25 @@ async function openPool(sqlite: Sqlite3Static) {
   }
 }
 
+const start: (module: { locateFile: () => string }) => Promise<Sqlite3Static> = initSqlite;
+const engine = start({ locateFile: () => wasmUrl });
+
 async function open(): Promise<SqlDriver> {
-  const start: (module: { locateFile: () => string }) => Promise<Sqlite3Static> = initSqlite;
-  const sqlite = await start({ locateFile: () => wasmUrl });
+  const sqlite = await engine;
   const pool = await openPool(sqlite);
   const db = new pool.OpfsSAHPoolDb('/notebook.db');
   db.exec(`PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   return wasmDriver(db, sqlite);
 }
 
-const opened = open();
+let opening: Promise<SqlDriver> | undefined;
+/** The engine starts at once. The files wait for the first call, when this tab owns them. */
+const opened = () => (opening ??= open());
 
 const driver: SqlDriver = {
-  all: async (sql, params) => (await opened).all(sql, params),
-  run: async (statements) => (await opened).run(statements),
-  exec: async (script) => (await opened).exec(script),
-  close: async () => (await opened).close(),
+  all: async (sql, params) => (await opened()).all(sql, params),
+  run: async (statements) => (await opened()).run(statements),
+  exec: async (script) => (await opened()).exec(script),
+  close: async () => (await opened()).close(),
 };
 expose(driver);

@@ -130,14 +130,14 @@ export const bitRows: Projection = {
       words INTEGER NOT NULL, target_sec INTEGER, seconds INTEGER NOT NULL,
       rating_count INTEGER NOT NULL, rating_mean REAL,
       created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL
-    );
-    CREATE INDEX bit_rows_updated ON bit_rows (updated_at)`,
-    // Counting a search's hits looks up each one, which is fastest in a narrow table of its own.
+    )`,
+    // Totals and orders visit every bit that is listed, which is fastest in a narrow table.
     bit_figures: `CREATE TABLE bit_figures (
       n INTEGER PRIMARY KEY, seconds INTEGER NOT NULL, status TEXT NOT NULL,
       rating_count INTEGER NOT NULL, rating_mean REAL,
       created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL
-    )`,
+    );
+    CREATE INDEX bit_figures_updated ON bit_figures (updated_at)`,
     bit_search: `CREATE VIRTUAL TABLE bit_search USING fts5 (
       text, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
     );
@@ -151,7 +151,7 @@ export const bitRows: Projection = {
       await run(await statementsFor(bitIds, db));
     }
     if (changesOf(changes, 'pace').length > 0) {
- await run([await estimatesAtNewPace(db), { sql: COPY_FIGURES, rows: [[]] }]);
-}
+      await run([await estimatesAtNewPace(db), { sql: COPY_FIGURES, rows: [[]] }]);
+    }
   },
 };
