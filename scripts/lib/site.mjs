@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { startWorkerEarly } from './earlyWorker.mjs';
 import { fingerprint } from './fingerprint.mjs';
 import { APP, CACHE, ROOT, SITE } from './project.mjs';
 import { run } from './run.mjs';
@@ -15,6 +16,7 @@ export async function buildSite() {
   const source = currentSource();
   rmSync(BUILT_FROM, { force: true });
   if (!(await run('npx expo export --platform web', { cwd: APP }))) return false;
+  startWorkerEarly(SITE);
   await writeServiceWorker(SITE);
 
   mkdirSync(CACHE, { recursive: true });
