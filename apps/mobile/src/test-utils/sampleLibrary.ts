@@ -43,6 +43,17 @@ export const SAMPLE: { [K in Kind]?: Draft<K>[] } = {
     { ...blankVersion('cafe-a', 'cafe', AT), body: CAFE },
     { ...blankVersion('hack-a', 'hack', AT), body: 'Airline food has stopped returning my calls.' },
   ],
+  import: [
+    {
+      id: 'batch',
+      source: 'files',
+      fileNames: ['old notebook.txt'],
+      bitIds: ['cafe'],
+      labelIds: [],
+      undone: false,
+      createdAt: AT,
+    },
+  ],
   drawing: [{ id: 'gym-a', bitId: 'gym', strokes: ['A'.repeat(CHARS_PER_POINT * 2)] }],
   set: [
     {
