@@ -18,6 +18,10 @@ const UNCOMPILED_PACKAGES = [
   '@exodus/bytes',
 ];
 
+/** They need nothing of Expo's Babel preset, and Sucrase compiles them many times faster. */
+const PLAIN_SOURCE =
+  '/(packages/domain|node_modules/(@react-navigation|@shopify|@reduxjs|react-redux|immer|@exodus|@zip.js))/.*\\.[jt]s$';
+
 /**
  * @param {'ios' | 'android'} platform
  * @param {string} testFiles
@@ -38,6 +42,7 @@ function appProject(platform, testFiles) {
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/src/test-utils/libraryMocks.ts'],
     transform: {
+      [PLAIN_SOURCE]: '@sucrase/jest-plugin',
       ...preset.transform,
       '\\.[jt]sx?$': [
         'babel-jest',

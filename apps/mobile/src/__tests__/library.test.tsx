@@ -54,7 +54,7 @@ it('says when a capture fails, shows its text, and saves it on the next try', as
 
   fireEvent.press(screen.getByText('Try again'));
   await expectCount('1 bit');
-  expect(screen.queryByTestId('capture-failure')).toBeNull();
+  expect(screen.queryByTestId('capture-failure')).not.toBeOnTheScreen();
   expect(device.drafts.keys()).toEqual([]);
 });
 

@@ -1,9 +1,9 @@
 // Stand-ins for the native halves of libraries. Nothing of the app's own is mocked here.
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
-import { setUpTests } from 'react-native-reanimated';
 
-setUpTests();
+// Only Gesture Handler asks for it, and does without. It is hundreds of files to compile.
+jest.mock('react-native-reanimated', () => ({}));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

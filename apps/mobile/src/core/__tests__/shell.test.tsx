@@ -30,7 +30,7 @@ describe('links', () => {
   test('Back from a deep link lands on its tab, and brings the tab bar back', async () => {
     await renderApp({ url: '/settings/trash' });
     await screen.findByText('Trash is empty');
-    expect(screen.queryByRole('tab')).toBeNull();
+    expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
     fireEvent.press(screen.getByRole('button', { name: 'Back' }));
     await screen.findByRole('tab', { name: 'Settings', selected: true });
     await screen.findByText('Speaking pace');
@@ -54,7 +54,7 @@ describe('when wide', () => {
     expect(screen.getByText('Speaking pace')).toBeVisible();
     fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
     await screen.findByText('Speaking pace');
-    expect(screen.queryByText('Trash is empty')).toBeNull();
+    expect(screen.queryByText('Trash is empty')).not.toBeOnTheScreen();
   });
 
   test('a screen takes the room of the list when it asks, or below the width that it names', () => {

@@ -13,7 +13,7 @@ async function press(name) {
   await act(async () => fireEvent.press(button));
 }
 
-const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const gone = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 function show(Kind, props) {
   function Host() {

@@ -98,7 +98,7 @@ test('a save that fails says so, keeps the text, and goes through on a retry', a
   await expectBody('The damp has the big room.');
 
   full.mockRestore();
-  await waitFor(() => expect(screen.queryByTestId('save-failure')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('save-failure')).not.toBeOnTheScreen());
   const stored = await app.device.notebook.read((db) => db.get('version', 'a'));
   expect(stored.body).toBe('The damp has the big room.');
 });

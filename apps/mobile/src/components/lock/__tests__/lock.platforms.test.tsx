@@ -15,7 +15,7 @@ test('a locked launch shows the notebook only once the device has confirmed its 
   authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
   await renderApp();
   await screen.findByTestId('lock-trouble');
-  expect(screen.queryByTestId('capture-input')).toBeNull();
+  expect(screen.queryByTestId('capture-input')).not.toBeOnTheScreen();
 
   authenticateAsync.mockResolvedValue({ success: true });
   fireEvent.press(screen.getByTestId('unlock'));

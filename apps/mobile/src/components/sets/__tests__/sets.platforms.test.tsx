@@ -140,7 +140,7 @@ test('a bit is added to a set from its editor, with a notice of the repeat and a
   await app.relaunch(`/bits/${bits[0].bit.id}`);
   await press('bit-to-set');
   await press('add-to-set-row');
-  await waitFor(() => expect(screen.queryByTestId('add-to-set-row')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('add-to-set-row')).not.toBeOnTheScreen());
   await screen.findByText('Added to Tuesday, which now repeats a bit.');
   expect(await entryCount()).toBe(4);
   await press('toast-action');

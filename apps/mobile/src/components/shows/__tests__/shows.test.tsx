@@ -62,7 +62,7 @@ test('an alternate rated in a show has that track record, until the show is dele
 
   app = await app.relaunch('/sets/set');
   await screen.findAllByTestId('set-entry');
-  expect(screen.queryByText('5.0 (1)')).toBeNull();
+  expect(screen.queryByText('5.0 (1)')).not.toBeOnTheScreen();
 
   app = await app.relaunch('/settings/trash');
   fireEvent.press(await screen.findByRole('button', { name: /Restore The Cellar/ }));

@@ -155,7 +155,7 @@ test('a five-minute show cues at 4:00 and 5:00, runs over, and is logged as it b
 
   await press('live-end');
   await press('confirm-accept');
-  await waitFor(() => expect(screen.queryByTestId('live-show')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('live-show')).not.toBeOnTheScreen());
   const [show] = await device.notebook.read((db) => db.all('show'));
   expect(show).toMatchObject({ setId, stageSec: 305 });
   expect(show.snapshot[0].body).toBe('A word on Airports.');
@@ -210,7 +210,7 @@ test('a show outlives a relaunch, a clock set back and a failed save', async () 
   await screen.findByText(/Not saved/);
   await press('live-end');
   await press('confirm-accept');
-  await waitFor(() => expect(screen.queryByTestId('live-show')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('live-show')).not.toBeOnTheScreen());
   expect(await notebook.read((db) => db.all('show'))).toMatchObject([
     { stageSec: 260, recordingIds: ['take-1'] },
   ]);
