@@ -5,6 +5,7 @@ import { LockContext, type Lock } from '@/hooks/useLock';
 import { useServices } from '@/hooks/useServices';
 import { lockAtLaunch, nextLockState } from '@/services/lock/lockState';
 import { setWindowSecure } from '@/services/lock/secureWindow';
+import { concealTitle } from '@/services/lock/windowTitle';
 import { readClocks } from '@/services/stage/readClocks';
 import { selectSettings } from '@/stores/settingsSlice';
 
@@ -28,6 +29,7 @@ export function LockProvider({ children }: { children: ReactNode }) {
 
   const isAway = enabled && !active;
   const cover = locked ? 'locked' : isAway ? 'veiled' : 'open';
+  useEffect(() => (cover === 'open' ? undefined : concealTitle()), [cover]);
   const lock = useMemo<Lock>(
     () => ({ cover, isAway, wasOpened, open: () => send({ type: 'unlocked' }) }),
     [cover, isAway, wasOpened],
