@@ -18,10 +18,12 @@ async function filesOf(zip) {
 
 const contentOf = (files) => ({
   ...files,
-  'data.json': JSON.parse(files['data.json']).records.map(({ data, deleted }) => ({
-    data,
-    deleted,
-  })),
+  'data.json': Object.fromEntries(
+    JSON.parse(files['data.json']).records.map(({ kind, id, data, deleted }) => [
+      `${kind}/${id}`,
+      { data, deleted },
+    ]),
+  ),
 });
 
 test('a library survives export, erase and import', { tag: '@phone' }, async ({ page }) => {

@@ -28,6 +28,8 @@ test(
     await expect(byId(receiver, 'inbox-row')).toContainText('Pitch from Sender');
     await expectAccessible(receiver);
     await byId(receiver, 'pitch-keep').click();
+    await expect(byId(receiver, 'inbox-row')).toContainText('Kept, from Sender');
+    await expect(receiver).toHaveTitle('Inbox · Comedy Set Notebook');
 
     await receiver.goto(new URL(sender.url()).pathname);
     await byId(receiver, 'share-own-name').fill('Receiver');

@@ -9,8 +9,8 @@ declare module 'i18next' {
   }
 }
 
-/** For code that shows keys from any area, such as the route tables. */
-export const AREAS = Object.keys(en) as ['common', ...(keyof typeof en)[]];
+/** For code that shows keys from any area, such as the route tables. The first is the default. */
+export const AREAS = ['common', ...Object.keys(en)] as ['common', ...(keyof typeof en)[]];
 
 export const i18n = createInstance();
 
