@@ -151,6 +151,28 @@ test(
   },
 );
 
+test(
+  'typing replaces a text that begins with an empty alternate',
+  { tag: '@desktop' },
+  async ({ page }) => {
+    await page.goto('/');
+    await startBit(page);
+    await page.keyboard.insertText('Anyway, my dentist hums');
+    await select(page, 'Anyway');
+    await byId(page, 'alternates-open').click();
+    await byId(page, 'alternate-text').fill('');
+    await closeSheet(page);
+    await expect(body(page)).toHaveText(', my dentist hums');
+    await body(page).fill('My barber whistles');
+    await expect(body(page)).toHaveText('My barber whistles');
+    await page.keyboard.press('ControlOrMeta+z');
+    await expect(body(page).locator('[data-gap]')).toHaveCount(1);
+    await page.keyboard.press('ControlOrMeta+a');
+    await page.keyboard.insertText('My vet sings');
+    await expect(body(page)).toHaveText('My vet sings');
+  },
+);
+
 test('no way of leaving loses a line', async ({ context }) => {
   let page = await context.newPage();
   await page.goto('/');
@@ -160,9 +182,13 @@ test('no way of leaving loses a line', async ({ context }) => {
   await expectRows(page, 'bit-row', ['Another bit']);
 
   await startBit(page);
+  await page.reload();
+  await expect(body(page)).toBeFocused();
   await page.keyboard.type('Reload.');
+  await byId(page, 'bit-length').fill('1:30');
   await page.reload();
   await expect(body(page)).toHaveText('Reload.');
+  await expect(byId(page, 'bit-length')).toHaveValue('1:30');
   const address = page.url();
   async function typeAtEnd(text: string) {
     await body(page).press('ControlOrMeta+End');

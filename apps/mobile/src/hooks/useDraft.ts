@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 /** How long accepted text stands in for the saved value. If the save fails, the old one returns. */
 const SETTLE_MS = 1_500;
@@ -6,8 +7,8 @@ const SETTLE_MS = 1_500;
 export type Verdict = { accepted: string } | { refused: string };
 
 /**
- * Text typed over a saved value. `submit` judges and saves it, once, on Enter, blur or unmount.
- * Refused text stays in the field with its error.
+ * Text typed over a saved value. `submit` judges and saves it, once, on Enter, blur or unmount,
+ * or when the app is hidden or its page closes. Refused text stays in the field with its error.
  */
 export function useDraft(saved: string, submit: (text: string) => Verdict) {
   const [draft, setDraft] = useState<string | null>(null);
@@ -40,6 +41,14 @@ export function useDraft(saved: string, submit: (text: string) => Verdict) {
     setDraft(null);
     setSaving({ text: verdict.accepted, over: saved });
   }
+
+  const onHidden = useEffectEvent(commit);
+  const isTyped = draft !== null;
+  useEffect(() => {
+    if (!isTyped) return;
+    const appState = AppState.addEventListener('change', (now) => now !== 'active' && onHidden());
+    return () => appState.remove();
+  }, [isTyped]);
 
   function onChangeText(text: string) {
     unsent.current = text;

@@ -1,7 +1,10 @@
+import type { Kind } from '@notebook/domain/records/kinds';
 import { configureStore } from '@reduxjs/toolkit';
 import type { Services } from '@/services/services';
 import { notebookApi } from './notebookApi';
 import { rootReducer } from './rootReducer';
+
+const TYPED_KINDS: Kind[] = ['bit', 'version'];
 
 export function createStore(services: Services) {
   const store = configureStore({
@@ -17,7 +20,19 @@ export function createStore(services: Services) {
     // By default a query's result waits for the next frame, and is then drawn in the one after.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
-  services.notebook.onChange((kinds) => store.dispatch(notebookApi.util.invalidateTags(kinds)));
+
+  const changed = new Set<Kind>();
+  function refresh() {
+    const kinds = [...changed];
+    changed.clear();
+    store.dispatch(notebookApi.util.invalidateTags(kinds));
+  }
+  services.notebook.onChange((kinds) => {
+    for (const kind of kinds) changed.add(kind);
+    // Typing is saved five times a second, and redrawing the lists for each save would delay keys.
+    if (kinds.every((kind) => TYPED_KINDS.includes(kind))) services.autosave.afterTyping(refresh);
+    else refresh();
+  });
   return store;
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PushedHeader } from '@/components/common/PushedHeader';
@@ -59,6 +59,9 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
   const isKeyboardUp = useIsKeyboardUp();
   // Above a phone's keyboard there is room for the words or for the rest, not for both.
   const onlyWords = !wide && isKeyboardUp && !!caret?.focused;
+
+  // The words are what was asked for, so they are drawn before the details beside them.
+  const detailsDue = useDeferredValue(true, false);
 
   const close = useCallback(() => setSheet(undefined), []);
   const showAlternates = useCallback(
@@ -150,7 +153,7 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
             style={styles.side}
             contentContainerStyle={styles.sideContent}
           >
-            {details}
+            {detailsDue && details}
           </ScrollView>
         )}
       </View>

@@ -9,6 +9,7 @@ import { BitEditor } from '@/components/editor/BitEditor';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBitSession } from '@/hooks/useBitSession';
 import { useServices } from '@/hooks/useServices';
+import { restoreFromTrash } from '@/services/db/trash';
 import type { RouteParams, ScreenProps } from '@/utils/routeParams';
 
 export function BitScreen({ route: { params } }: ScreenProps<'Bit'>) {
@@ -26,7 +27,7 @@ function OpenedBit({ bitId, query = '', ...opening }: RouteParams['Bit']) {
 
   if (state.phase === 'open') return <BitEditor session={session} bit={state} query={query} />;
 
-  const restore = () => notebook.write((tx) => tx.patch('bit', [bitId], { deleted: false }));
+  const restore = () => notebook.write((tx) => restoreFromTrash(tx, { kind: 'bit', id: bitId }));
   return (
     <Screen header={<PushedHeader />}>
       {state.phase === 'unreadable' && <QueryError error={state.cause} onRetry={session.reload} />}

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -39,11 +39,31 @@ export function SetsScreen() {
   const matching = useMemo(() => rows && setsMatching(rows, query), [rows, query]);
   const readAhead = setsApi.usePrefetch('setSource');
 
-  function open(setId: string) {
-    // The database works on it while the screen is being built.
-    readAhead(setId);
-    navigation.navigate('Set', { setId });
-  }
+  const open = useCallback(
+    (setId: string) => {
+      // The database works on it while the screen is being built.
+      readAhead(setId);
+      navigation.navigate('Set', { setId });
+    },
+    [navigation, readAhead],
+  );
+
+  // Opening a set takes the focus from this screen, which must not redraw its cards for that.
+  const list = useMemo(
+    () => (
+      <FlashList
+        data={matching}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <SetCard row={item} onOpen={open} onMenu={(set) => setMenu({ set, open: true })} />
+        )}
+      />
+    ),
+    [matching, open],
+  );
 
   async function create() {
     if (creating) return;
@@ -73,18 +93,7 @@ export function SetsScreen() {
         <EmptyState icon="search" title={t('list.noMatchTitle')} body={t('list.noMatchBody')} />
       );
     }
-    return (
-      <FlashList
-        data={matching}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
-          <SetCard row={item} onOpen={open} onMenu={(set) => setMenu({ set, open: true })} />
-        )}
-      />
-    );
+    return list;
   }
 
   const header = (

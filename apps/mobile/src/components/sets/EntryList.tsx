@@ -1,7 +1,17 @@
 import { positionOf } from '@notebook/domain/sets/arrange';
 import { totalSeconds, type Timeline } from '@notebook/domain/sets/timeline';
 import { clockText } from '@notebook/domain/time/clockText';
-import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  memo,
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -11,12 +21,22 @@ import { SPACE, useStyles, type Theme } from '@/theme';
 import { Block } from './drag/Block';
 import type { Drag, DragController } from './drag/dragController';
 import { BENCH_HEAD, HEAD, TAIL } from './drag/geometry';
-import { EntryRow, TimingContext, type RowHost } from './EntryRow';
+import { EntryRow, rowCommands, TimingContext, type RowHost } from './EntryRow';
 import type { AnyEntry } from './setText';
 import type { SetActions } from './useSetActions';
 
-/** A screenful is drawn first, and the rest straight after. */
-const FIRST_ROWS = 10;
+/** About a screenful. Mounting a hundred at once would freeze the screen just as it appears. */
+const ROWS_AT_A_TIME = 10;
+
+function useRowLimit(rowCount: number) {
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  useEffect(() => {
+    const next = limit + ROWS_AT_A_TIME;
+    // Once all are drawn there is no limit, so that no later edit hides a row.
+    startTransition(() => setLimit(next < rowCount ? next : Infinity));
+  }, [limit, rowCount]);
+  return limit;
+}
 
 interface EntryListProps {
   timeline: Timeline;
@@ -38,7 +58,6 @@ interface EntryListProps {
 export function EntryList(props: EntryListProps) {
   const { controller } = props;
   const deferred = useDeferredValue(props);
-  const drawnInFull = useDeferredValue(true, false);
   return (
     <View
       ref={(view) => controller.attachViewport(view)}
@@ -54,15 +73,16 @@ export function EntryList(props: EntryListProps) {
         onScroll={({ nativeEvent }) => controller.setScroll(nativeEvent.contentOffset.y)}
         onContentSizeChange={controller.setContentHeight}
       >
-        <Column {...deferred} rowLimit={drawnInFull ? Infinity : FIRST_ROWS} />
+        <Column {...deferred} />
       </ScrollView>
     </View>
   );
 }
 
-const Column = memo(function Column(props: EntryListProps & { rowLimit: number }) {
-  const { timeline, preview, drag, litId, actions, controller, onOpen, rowLimit } = props;
+const Column = memo(function Column(props: EntryListProps) {
+  const { timeline, preview, drag, litId, actions, controller, onOpen } = props;
   const { entries, bench } = timeline;
+  const rowLimit = useRowLimit(entries.length + bench.length);
   const { t } = useTranslation('sets');
   const styles = useStyles(makeStyles);
   const wide = useIsWide();
@@ -76,6 +96,7 @@ const Column = memo(function Column(props: EntryListProps & { rowLimit: number }
 
   const host = useMemo(
     (): RowHost => ({
+      commands: rowCommands(),
       actions,
       controller,
       open: onOpen,

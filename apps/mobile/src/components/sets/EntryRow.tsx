@@ -1,12 +1,12 @@
 import type { TimedEntry } from '@notebook/domain/sets/timeline';
 import { clockText } from '@notebook/domain/time/clockText';
 import { createContext, memo, useContext, type KeyboardEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
+import { i18n } from '@/i18n';
 import { SPACE, useStyles, type Theme } from '@/theme';
 import { Block } from './drag/Block';
 import type { DragController } from './drag/dragController';
@@ -15,7 +15,14 @@ import { EntryFacts } from './EntryFacts';
 import { bitName, type AnyEntry } from './setText';
 import type { SetActions } from './useSetActions';
 
+const t = i18n.getFixedT(null, 'sets');
+
+export const rowCommands = () =>
+  (['moveUp', 'moveDown', 'remove'] as const).map((name) => ({ name, label: t(`entry.${name}`) }));
+
 export interface RowHost {
+  /** For screen readers. */
+  commands: ReturnType<typeof rowCommands>;
   actions: SetActions;
   controller: DragController;
   open(entryId: string): void;
@@ -37,7 +44,6 @@ interface EntryRowProps {
 }
 
 function Row({ entry, host, benched, timeRunsOut, shift, lit }: EntryRowProps) {
-  const { t } = useTranslation('sets');
   const styles = useStyles(makeStyles);
   const { actions, controller } = host;
   const title = bitName(entry.label);
@@ -71,7 +77,7 @@ function Row({ entry, host, benched, timeRunsOut, shift, lit }: EntryRowProps) {
           <Press
             ref={(view) => host.attach(entry.id, view)}
             onPress={() => host.open(entry.id)}
-            accessibilityActions={COMMANDS.map((name) => ({ name, label: t(`entry.${name}`) }))}
+            accessibilityActions={host.commands}
             onAccessibilityAction={({ nativeEvent }) =>
               commands[nativeEvent.actionName as keyof typeof commands]()
             }
@@ -125,7 +131,6 @@ function StartTime({ entryId }: { entryId: string }) {
 }
 
 const UNTIMED = { startSec: 0, timeRunsOut: false };
-const COMMANDS = ['moveUp', 'moveDown', 'remove'] as const;
 
 /** Every edit makes all entries anew, so they are compared by their fields. */
 export const EntryRow = memo(

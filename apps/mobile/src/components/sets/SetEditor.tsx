@@ -53,6 +53,9 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
   const [controller] = useState(createDragController);
   const { drag, preview } = useDrag(controller, shown);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  // The menu stays mounted once it has been opened, since its dialogs outlast it.
+  const [menuUsed, setMenuUsed] = useState(false);
+  if (sheet?.name === 'menu' && !menuUsed) setMenuUsed(true);
   const [filter, setFilter] = useState(ALL_BITS);
   const [litId, setLitId] = useState<string | null>(null);
   const [versionsNoted, setVersionsNoted] = useState(false);
@@ -219,16 +222,18 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
         {sheet?.name === 'venue' && (
           <VenuePicker venueId={set.venueId} onChange={actions.setVenue} onClose={close} />
         )}
-        <SetMenu
-          set={set}
-          open={sheet?.name === 'menu'}
-          onClose={close}
-          onRename={actions.rename}
-          onChooseVenue={() => setSheet({ name: 'venue' })}
-          onDuplicated={(setId) => navigation.navigate('Set', { setId })}
-          onDeleted={navigation.goBack}
-          onSwitchAll={otherActiveCount > 0 ? actions.switchAll : undefined}
-        />
+        {menuUsed && (
+          <SetMenu
+            set={set}
+            open={sheet?.name === 'menu'}
+            onClose={close}
+            onRename={actions.rename}
+            onChooseVenue={() => setSheet({ name: 'venue' })}
+            onDuplicated={(setId) => navigation.navigate('Set', { setId })}
+            onDeleted={navigation.goBack}
+            onSwitchAll={otherActiveCount > 0 ? actions.switchAll : undefined}
+          />
+        )}
       </Screen>
     </SetVenueContext>
   );

@@ -8,9 +8,11 @@ import { useRunningHearing } from '@/hooks/useHearing';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useRecordingRecovery } from '@/hooks/useRecorder';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useServices } from '@/hooks/useServices';
 import { AREAS } from '@/i18n';
 import { useTheme } from '@/theme';
 import { ALL_ROUTES, FULL_SCREEN_ROUTES, SHARED_ROUTES, TABS } from '../routes';
+import { EDITOR_ROUTES } from '../routes/editor';
 import { linking, TABS_ROUTE } from './links';
 import { routeAcrossTabs } from './routers';
 import { loadScreen, RouteScreen } from './RouteScreen';
@@ -18,8 +20,8 @@ import { StageCover } from './StageCover';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 
-/** After the first screen has drawn, and before anyone has chosen where to go next. */
-const PRELOAD_AFTER_MS = 600;
+/** By then the first screen has asked the notebook for what it shows. */
+const PRELOAD_AFTER_MS = 100;
 
 const Root = createNativeStackNavigator<ParamListBase>();
 const Tabs = createBottomTabNavigator<ParamListBase>();
@@ -64,14 +66,23 @@ function AllTabs() {
 }
 
 function usePreloadedScreens() {
+  const { notebook } = useServices();
   useEffect(() => {
-    // A screen that fails to load here tries again, and reports, when it is opened.
-    const timer = setTimeout(
-      () => void Promise.allSettled(ALL_ROUTES.map(loadScreen)),
-      PRELOAD_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
+    let isMounted = true;
+    const timer = setTimeout(async () => {
+      // Reads take turns, so this one ends once the first screen has its rows.
+      await notebook.read(async () => undefined);
+      // One at a time, the likeliest first, so that a tap never waits behind all of them.
+      for (const route of new Set([...EDITOR_ROUTES, ...ALL_ROUTES])) {
+        // A screen that fails to load here tries again, and reports, when it is opened.
+        if (isMounted) await loadScreen(route).catch(() => undefined);
+      }
+    }, PRELOAD_AFTER_MS);
+    return () => {
+      isMounted = false;
+      clearTimeout(timer);
+    };
+  }, [notebook]);
 }
 
 export function Navigation() {

@@ -14,6 +14,8 @@ import { LATEST_EDIT_KEY, saveBitEdit } from './saveBitEdit';
 /** Counted from the first unsaved key, not the last, so steady typing cannot put a save off. */
 const SAVE_DELAY_MS = 200;
 const RETRY_DELAY_MS = 2_000;
+/** Longer than the gap between two words. */
+const TYPING_PAUSE_MS = 500;
 const DRAFT_PREFIX = 'bit/';
 
 export interface VersionChange {
@@ -35,6 +37,8 @@ export interface Autosave {
   onFailureChange(listener: () => void): () => void;
   /** Queues every unsaved change now, ahead of any later read or write. It never rejects. */
   flush(): Promise<void>;
+  /** Runs it now or, while a body is being typed, once at the next pause or `flush`. */
+  afterTyping(work: () => void): void;
   /** Forgets what is unsaved, and leaves the drafts. */
   stop(): void;
 }
@@ -58,7 +62,16 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
   const listeners = new Set<() => void>();
   let latestNumber = Number((await notebook.read((db) => db.meta(LATEST_EDIT_KEY))) ?? 0);
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let typing: ReturnType<typeof setTimeout> | undefined;
+  const putOff = new Set<() => void>();
   let lastSave: Promise<unknown> = Promise.resolve();
+
+  function endTyping() {
+    clearTimeout(typing);
+    typing = undefined;
+    for (const work of putOff) work();
+    putOff.clear();
+  }
 
   function writeDraft(bitId: string, unsaved: Unsaved) {
     const edit = allOf(unsaved);
@@ -126,15 +139,25 @@ export async function startAutosave(notebook: Notebook, drafts: DraftStore): Pro
       unsaved.waiting = mergeEdits(unsaved.waiting, edit);
       writeDraft(bitId, unsaved);
       timer ??= setTimeout(flush, SAVE_DELAY_MS);
+      clearTimeout(typing);
+      if (changes.some(({ text }) => text)) typing = setTimeout(endTyping, TYPING_PAUSE_MS);
+      else endTyping();
     },
+    afterTyping: (work) => (typing === undefined ? work() : void putOff.add(work)),
     unsaved: (bitId) => allOf(bits.get(bitId)),
     failure: (bitId) => bits.get(bitId)?.failure,
     onFailureChange(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    flush,
+    flush() {
+      const saved = flush();
+      endTyping();
+      return saved;
+    },
     stop() {
+      putOff.clear();
+      endTyping();
       clearTimeout(timer);
       timer = undefined;
       bits.clear();

@@ -21,6 +21,9 @@ import {
   type VersionDetails,
 } from './openBit';
 
+/** Names the open new bit, which is stored only once it is touched, so that it outlives a reload. */
+const NEW_BIT_KEY = 'newBit';
+
 /** One version's text as it was handed to the editor. A change from elsewhere makes a new page. */
 export interface Page {
   key: string;
@@ -44,7 +47,7 @@ export type BitSession = ReturnType<typeof createBitSession>;
 
 /** One bit while it is being edited: what is stored, with what is not yet saved laid over it. */
 export function createBitSession(
-  { notebook, autosave, newId, now }: Services,
+  { notebook, autosave, drafts, newId, now }: Services,
   bitId: string,
   opening: { isNew?: boolean; versionId?: string },
 ) {
@@ -53,6 +56,7 @@ export function createBitSession(
   /** What the editor holds under each key. On phones it can still report on a page that is gone. */
   const held = new Map<string, { versionId: string; writing: Writing }>();
   const drawings = createBitDrawings();
+  const isNew = opening.isNew || drafts.get(NEW_BIT_KEY) === bitId;
   let bit: OpenBit | undefined;
   let pagesTurned = 0;
   let isStored = false;
@@ -111,7 +115,7 @@ export function createBitSession(
       if (stored) {
         isStored = true;
         show(stored);
-      } else if (unsaved || (opening.isNew && !isStored)) {
+      } else if (unsaved || (isNew && !isStored)) {
         show(bit ?? blankBit(unsaved?.versions[0]?.id ?? newId(), now()));
       } else publish({ phase: 'missing' });
     } catch (error) {
@@ -167,6 +171,7 @@ export function createBitSession(
     },
     /** Loads the bit and follows it. Returns the way to leave. */
     open() {
+      if (isNew) drafts.set(NEW_BIT_KEY, bitId);
       void load();
       const stop = notebook.onChange((kinds) => {
         const isRedrawn = kinds.includes('drawing');
@@ -174,6 +179,7 @@ export function createBitSession(
       });
       return async () => {
         stop();
+        if (drafts.get(NEW_BIT_KEY) === bitId) drafts.remove(NEW_BIT_KEY);
         await autosave.flush();
         if (!isMadeHere || autosave.unsaved(bitId)) return;
         // If this fails an empty row stays in the Library, and nothing is lost.

@@ -3,8 +3,15 @@ import { UNSPACED_RANGES } from '@notebook/domain/text/words';
 import { activeText, withActiveText } from '@notebook/domain/writing/alternates';
 import { isHistoryTransaction } from '@tiptap/pm/history';
 import type { Node } from '@tiptap/pm/model';
-import { Plugin, PluginKey, type EditorState, type Transaction } from '@tiptap/pm/state';
+import {
+  Plugin,
+  PluginKey,
+  TextSelection,
+  type EditorState,
+  type Transaction,
+} from '@tiptap/pm/state';
 import { ReplaceStep } from '@tiptap/pm/transform';
+import type { EditorView } from '@tiptap/pm/view';
 import { eachInline, phraseIdOf, phrasePlaces, textBetween } from './document';
 import { GAP, PHRASE } from './schema';
 
@@ -87,6 +94,23 @@ function mend(tr: Transaction) {
   for (const from of strayGaps) tr.delete(from, from + 1);
 }
 
+/** A browser will not type over a selection that begins at a gap, since a gap is not editable. */
+function typeOverGap(view: EditorView, event: InputEvent): boolean {
+  const selection = view.dom.ownerDocument.getSelection();
+  if (event.inputType !== 'insertText' || !event.data || !selection || selection.isCollapsed)
+    return false;
+  const range = selection.getRangeAt(0);
+  if (!range.cloneContents().querySelector('[data-gap]')) return false;
+  const { doc, tr } = view.state;
+  const from = doc.resolve(view.posAtDOM(range.startContainer, range.startOffset));
+  const to = doc.resolve(view.posAtDOM(range.endContainer, range.endOffset));
+  event.preventDefault();
+  view.dispatch(
+    tr.setSelection(TextSelection.between(from, to)).insertText(event.data).scrollIntoView(),
+  );
+  return true;
+}
+
 export const declareSpans = (tr: Transaction, spans: AltSpan[]) =>
   tr.setDocAttribute('spans', spans);
 
@@ -101,6 +125,7 @@ export const phrasePlugin = () =>
         return readPhrases(tr.doc, redeclared && !isHistoryTransaction(tr) ? undefined : phrases);
       },
     },
+    props: { handleDOMEvents: { beforeinput: typeOverGap } },
     appendTransaction(transactions, _before, state) {
       const last = transactions.filter((tr) => tr.docChanged).at(-1);
       if (!last || isHistoryTransaction(last)) return null;

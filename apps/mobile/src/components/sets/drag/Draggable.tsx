@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SPACE, useStyles, type Theme } from '@/theme';
@@ -19,7 +19,6 @@ interface DraggableProps {
 }
 
 export function Draggable(props: DraggableProps) {
-  const { t } = useTranslation('sets');
   const styles = useStyles(makeStyles);
   const [offset] = useState(() => new Animated.Value(0));
   const [swiping, setSwiping] = useState(false);
@@ -45,22 +44,32 @@ export function Draggable(props: DraggableProps) {
     ),
   );
 
+  // Attaching a gesture costs as much as drawing its row, so a new screen is shown first.
+  const [noGesture] = useState(() => Gesture.Race());
+  const attached = useDeferredValue(gesture, noGesture);
+
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={attached} touchAction="pan-y">
       <View collapsable={false}>
-        {swiping && (
-          <View aria-hidden style={styles.underlay}>
-            <AppText variant="control" tone="onBad">
-              {t('entry.remove')}
-            </AppText>
-            <Icon name="trash" tone="onBad" />
-          </View>
-        )}
+        {swiping && <Underlay />}
         <Animated.View style={swiping && [styles.sliding, { transform: [{ translateX: offset }] }]}>
           {props.children}
         </Animated.View>
       </View>
     </GestureDetector>
+  );
+}
+
+function Underlay() {
+  const { t } = useTranslation('sets');
+  const styles = useStyles(makeStyles);
+  return (
+    <View aria-hidden style={styles.underlay}>
+      <AppText variant="control" tone="onBad">
+        {t('entry.remove')}
+      </AppText>
+      <Icon name="trash" tone="onBad" />
+    </View>
   );
 }
 

@@ -57,6 +57,11 @@ describe('a write', () => {
     expect(Object.values(after.seen)).toEqual([before.stamp]);
   });
 
+  it('takes a write that a browser refuses, but not a failed read, for full storage', () => {
+    expect(storageFailureOf(new Error('SQLITE_IOERR: disk I/O error'))).toBe('full');
+    expect(storageFailureOf(new Error('SQLITE_IOERR_SHORT_READ: disk I/O error'))).toBe('refused');
+  });
+
   it('says that storage is full, and works once there is room', async () => {
     const { notebook, driver } = await deviceWithBit();
     const save = () => notebook.write((tx) => createBit(tx, {}, { body: 'ha '.repeat(50_000) }));

@@ -57,6 +57,24 @@ test('a new bit that is untouched, or typed in and emptied, leaves nothing', asy
   expect(await storedBit(emptied.device)).toBeUndefined();
 });
 
+test('work that is put off for typing runs once, at a pause or on leaving', async () => {
+  const { device, type, leave } = await editStored();
+  const refresh = jest.fn();
+  for (let keys = 1; keys <= 10; keys++) {
+    type('a'.repeat(keys));
+    device.autosave.afterTyping(refresh);
+    await jest.advanceTimersByTimeAsync(100);
+  }
+  expect(refresh).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(500);
+  expect(refresh).toHaveBeenCalledTimes(1);
+
+  type('b');
+  device.autosave.afterTyping(refresh);
+  await leave();
+  expect(refresh).toHaveBeenCalledTimes(2);
+});
+
 test('steady typing is saved as it goes, with no copies made', async () => {
   const { device, type } = await editStored();
   for (let keys = 1; keys <= 20; keys++) {
