@@ -17,6 +17,8 @@ const OPENNESS_MIN_DB = -1.5;
 const BRIGHTNESS_MAX_DB = -2.5;
 /** What a laugh may miss the three limits above by, as it swells and dies away. */
 const SLACK = { waverDb: 0.5, opennessDb: 3, brightnessDb: 1 };
+/** Thin applause is no brighter than a laugh, but its claps stand out. */
+const CRACKLE_MAX = 3.3;
 /** One lucky window is not a laugh. */
 const CLEAR_WINDOWS_MIN = 2;
 
@@ -47,6 +49,7 @@ function judge(window: Bands[], room: number[]) {
   const brightness = mean(brightnesses);
   if (openness < OPENNESS_MIN_DB - SLACK.opennessDb) return null;
   if (brightness > BRIGHTNESS_MAX_DB + SLACK.brightnessDb) return null;
+  if (mean(window.map(({ crackle }) => crackle)) > CRACKLE_MAX) return null;
   const overQuiet = level - Math.min(...room);
   if (overQuiet < OVER_QUIET_MIN_DB || Math.max(...room) - level > UNDER_LOUD_MAX_DB) return null;
   const waver = mean([mids, openings, brightnesses].map(waverOf));
