@@ -26,6 +26,7 @@ test('a capture link makes one bit and opens it', { tag: '@desktop' }, async ({ 
   await expect(byId(page, 'bit-body')).toHaveText('100% true & <b>bold</b>');
   await expect(byId(page, 'library-count')).toHaveText('1 bit');
   await page.goto('/capture');
+  await byId(page, 'capture-type').click();
   await expect(byId(page, 'capture-input')).toBeFocused();
 });
 

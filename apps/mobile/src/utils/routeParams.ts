@@ -1,7 +1,8 @@
 /** Every screen and what it is opened with. `useNavigation()` is typed by this. */
 export type RouteParams = {
   Library: undefined;
-  Capture: { text?: string } | undefined;
+  /** `recordingId` is set once a spoken idea is being recorded. */
+  Capture: { text?: string; recordingId?: string } | undefined;
   /** `fullWidth` stands in for the route's own while the drawing is open. */
   Import: undefined;
   Bit: { bitId: string; fullWidth?: number; versionId?: string; query?: string; isNew?: boolean };

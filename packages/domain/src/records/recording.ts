@@ -39,8 +39,8 @@ export const recordingSchema = v.object({
   /** The waveform, as `packPeaks` writes it. Null until the sound has been analysed. */
   peaks: v.nullable(v.pipe(v.string(), v.maxLength(PEAKS_MAX_COUNT), v.regex(/^[0-9a-z]*$/))),
   laughs: v.array(laughSchema),
+  /** A device keeps its own running or failed attempt to itself, and reads both as pending. */
   transcriptState: v.picklist(['pending', 'running', 'done', 'failed']),
-  transcriptFailure: v.nullable(v.string()),
   transcript: v.array(segmentSchema),
 });
 export type Recording = v.InferOutput<typeof recordingSchema>;
@@ -56,7 +56,6 @@ export const newRecording = (fields: Essentials & Partial<Recording>): Recording
   peaks: null,
   laughs: [],
   transcriptState: 'pending',
-  transcriptFailure: null,
   transcript: [],
   ...fields,
 });

@@ -48,6 +48,8 @@ interface BitBrowserProps {
   renderHeader?: (count: ReactNode) => ReactNode;
   /** Shown when there are no bits at all. */
   empty?: ReactNode;
+  /** What else the search found. It stands under the bits, or in their place if none match. */
+  otherHits?: ReactNode;
   ref?: Ref<BitBrowserRef>;
 }
 
@@ -102,6 +104,7 @@ export function BitBrowser(props: BitBrowserProps) {
         />
       );
     }
+    if (props.otherHits) return props.otherHits;
     if (!isNarrowed(page.filter)) {
       return (
         empty ?? (
@@ -164,6 +167,7 @@ export function BitBrowser(props: BitBrowserProps) {
       <LabelsContext value={labelsById}>
         <View style={styles.fill}>{body()}</View>
       </LabelsContext>
+      {!!page?.count && props.otherHits && <View style={styles.otherHits}>{props.otherHits}</View>}
       {filtering && (
         <FilterSheet
           filter={filter}
@@ -193,5 +197,6 @@ const makeStyles = ({ colors }: Theme) =>
       paddingStart: SPACE.gutter,
       paddingEnd: SPACE.gutter - SPACE.xs,
     },
+    otherHits: { maxHeight: '35%', borderTopWidth: 1, borderTopColor: colors.outline },
     count: { paddingHorizontal: SPACE.gutter },
   });

@@ -4,6 +4,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/common/Screen';
+import { TranscriptPanel } from '@/components/transcripts/TranscriptPanel';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { LaughSection } from './LaughSection';
@@ -42,6 +43,10 @@ export function Player({
     (laugh: Laugh) => playable && playFrom(leadInTo(laugh, part)),
     [playable, playFrom, part],
   );
+  const playLine = useCallback(
+    (fromMs: number) => playable && playFrom(fromMs),
+    [playable, playFrom],
+  );
 
   return (
     <Screen
@@ -72,6 +77,11 @@ export function Player({
         onTrim={trimming.move}
       />
       <LaughSection {...{ recording, part, positionMs }} onLaugh={hear} />
+      <TranscriptPanel
+        {...{ recording, positionMs }}
+        hasFile={uri !== null}
+        onPlayFrom={playLine}
+      />
       <TrimSection {...{ recording, positionMs }} {...trimming} hasFile={uri !== null} />
     </Screen>
   );

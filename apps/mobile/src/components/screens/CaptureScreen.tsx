@@ -5,32 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
+import { SpokenCapture } from '@/components/transcripts/SpokenCapture';
 import { AppText } from '@/components/ui/AppText';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { failureCause } from '@/hooks/useAttempt';
-import { useAppDispatch, useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/useServices';
 import { captureFromLink, forgetLink, saveCaptures } from '@/services/material/capture';
-import { captureFocusWanted } from '@/stores/captureSlice';
 import type { ScreenProps } from '@/utils/routeParams';
 
-/** Makes a bit of a link's text and gives way to the editor, so the link leaves the history. */
 export function CaptureScreen({ route }: ScreenProps<'Capture'>) {
-  const { t } = useTranslation(['library', 'common']);
-  const services = useServices();
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   // A link that repeats `text` gives a list.
   const text = [route.params?.text ?? ''].flat().join('\n');
+  if (text.trim() === '') return <SpokenCapture recordingId={route.params?.recordingId} />;
+  return <TextCapture text={text} />;
+}
+
+/** Makes a bit of a link's text and gives way to the editor, so the link leaves the history. */
+function TextCapture({ text }: { text: string }) {
+  const { t } = useTranslation(['library', 'common']);
+  const services = useServices();
+  const navigation = useNavigation();
   const tooLong = text.length > BODY_MAX_CHARS;
   const [failure, setFailure] = useState<string | null>(null);
 
   useEffect(() => {
     if (tooLong || failure !== null) return;
-    if (text.trim() === '') {
-      dispatch(captureFocusWanted());
-      navigation.dispatch(StackActions.popTo('Library'));
-      return;
-    }
     let showing = true;
     const capture = captureFromLink(services, text);
     saveCaptures(services, [capture]).then(
@@ -41,7 +40,7 @@ export function CaptureScreen({ route }: ScreenProps<'Capture'>) {
       showing = false;
       forgetLink(services);
     };
-  }, [dispatch, failure, navigation, services, text, tooLong]);
+  }, [failure, navigation, services, text, tooLong]);
 
   const problem = tooLong ? t('capture.tooLong', { max: BODY_MAX_CHARS }) : failure;
   return (

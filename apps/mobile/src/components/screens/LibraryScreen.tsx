@@ -14,6 +14,8 @@ import { SelectionBar } from '@/components/library/SelectionBar';
 import { useLibraryKeys } from '@/components/library/useLibraryKeys';
 import { useSelection } from '@/components/library/useSelection';
 import { SyncNotices } from '@/components/sync/SyncNotices';
+import { TranscriptHits } from '@/components/transcripts/TranscriptHits';
+import { useTranscriptHits } from '@/components/transcripts/useTranscriptHits';
 import { CheckMark } from '@/components/ui/Checkbox';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
@@ -33,6 +35,7 @@ export function LibraryScreen() {
   const selection = useSelection();
   const { selected, toggle, stop } = selection;
   const selectedIds = useMemo(() => selected && [...selected], [selected]);
+  const transcriptHits = useTranscriptHits(filter);
   const openBitId = useOpenDetail('bitId');
 
   const newBit = useCallback(
@@ -107,6 +110,7 @@ export function LibraryScreen() {
         filter={filter}
         onFilterChange={setFilter}
         renderRow={renderRow}
+        otherHits={transcriptHits && !selected && <TranscriptHits hits={transcriptHits} />}
         renderHeader={(count) => (
           <>
             <LibraryHeader

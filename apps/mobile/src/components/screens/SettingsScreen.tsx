@@ -9,6 +9,7 @@ import { NotebookSection } from '@/components/settings/NotebookSection';
 import { OfflineSection } from '@/components/settings/OfflineSection';
 import { SyncSection } from '@/components/sync/SyncSection';
 import { CueSection } from '@/components/stage/CueSection';
+import { PrivateCloudSection } from '@/components/transcripts/PrivateCloudSection';
 
 /** In the order shown. */
 const SECTIONS = [
@@ -16,6 +17,7 @@ const SECTIONS = [
   CueSection,
   AppearanceSection,
   SyncSection,
+  PrivateCloudSection,
   ArchiveSection,
   LockSection,
   OfflineSection,
