@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
+import { FIRST_WINDOW } from '@/components/library/listWindow';
+import { ALL_BITS } from '@/services/db/bitList';
 import { storageFailureOf, type StorageFailure } from '@/services/db/storageError';
 import { loadDeviceSettings, type DeviceSettings } from '@/services/device/deviceSettings';
 import { openServices } from '@/services/openServices';
+import { libraryApi } from '@/stores/libraryApi';
 import { selectSettings, settingsChanged } from '@/stores/settingsSlice';
 import { createStore, type AppStore } from '@/stores/store';
 
@@ -9,6 +12,12 @@ export type Startup =
   | { phase: 'opening' }
   | { phase: 'ready'; store: AppStore }
   | { phase: 'failed'; failure: StorageFailure; detail?: string };
+
+/** Read while the screens are drawn. Labels go first, so that the rows are drawn only once. */
+function prefetchLibrary({ dispatch }: AppStore) {
+  dispatch(libraryApi.util.prefetch('labels', undefined));
+  dispatch(libraryApi.util.prefetch('bitPage', { filter: ALL_BITS, ...FIRST_WINDOW }));
+}
 
 /** Opens the notebook, and again on `reopen`. The settings come first, to theme the wait. */
 export function useStartup() {
@@ -31,6 +40,7 @@ export function useStartup() {
         if (takenOver) return;
         store = createStore(services);
         store.dispatch(settingsChanged(loaded));
+        prefetchLibrary(store);
         setStartup({ phase: 'ready', store });
       },
       (error: unknown) =>

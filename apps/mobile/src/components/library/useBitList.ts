@@ -28,13 +28,12 @@ export function useBitList(filter: BitFilter) {
   const hasMore = page !== undefined && page.count > FIRST_WINDOW.limit;
   const showFrom = useCallback(
     (firstVisible: number) => {
-      if (!hasMore) return;
       const next = windowAround(firstVisible);
-      setPlace((old) =>
-        old.offset === next.offset && old.limit === next.limit ? old : { ...old, ...next },
-      );
+      // Asked on each scroll event, where even an update that changes nothing costs a render.
+      const moved = next.offset !== offset || next.limit !== limit;
+      if (hasMore && moved) setPlace((old) => ({ ...old, ...next }));
     },
-    [hasMore],
+    [hasMore, limit, offset],
   );
   const atRest = hasMore && limit === FIRST_WINDOW.limit && slots.length <= limit;
 
