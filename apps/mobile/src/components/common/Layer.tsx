@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +11,8 @@ import { LayersContext, ToastStack } from './ToastStack';
 import { TopWindow, type TopWindowProps } from './TopWindow';
 
 const BLUR_INTENSITY = 20;
+/** Darker at the top and the foot, which draws the eye to what has opened. */
+const EDGE_SHADE = ['rgba(0,0,0,0.18)', 'transparent', 'rgba(0,0,0,0.18)'] as const;
 
 /** What sheets and dialogs stand on: a backdrop, and the room above the keyboard. */
 export function Layer(props: TopWindowProps) {
@@ -33,6 +36,7 @@ function OpenLayer({ label, onDismiss, hidden, children }: TopWindowProps & { hi
     <TopWindow label={label} onDismiss={onDismiss}>
       <GestureHandlerRootView aria-hidden={hidden} style={[styles.fill, hidden && styles.hidden]}>
         <BlurView intensity={BLUR_INTENSITY} tint={scheme} style={StyleSheet.absoluteFill} />
+        <LinearGradient colors={EDGE_SHADE} style={StyleSheet.absoluteFill} />
         <Pressable
           aria-hidden
           tabIndex={-1}
