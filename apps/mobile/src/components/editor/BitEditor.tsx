@@ -8,6 +8,7 @@ import { DrawingPanel } from '@/components/drawing/DrawingPanel';
 import { DrawingSheet } from '@/components/drawing/DrawingSheet';
 import { useDrawingBeside } from '@/components/drawing/useDrawingBeside';
 import { AddToSetSheet } from '@/components/sets/AddToSetSheet';
+import { SpokenNotice } from '@/components/transcripts/SpokenNotice';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
@@ -111,6 +112,7 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
             )}
           </PushedHeader>
           <SaveFailureNotice bitId={session.bitId} />
+          {!onlyWords && <SpokenNotice bitId={session.bitId} />}
           <View style={[styles.heading, onlyWords && styles.hidden]}>
             <TitleField
               title={bit.details.title}

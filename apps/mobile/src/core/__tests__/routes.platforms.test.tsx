@@ -8,9 +8,6 @@ import { testDevice } from '@/test-utils/testDevice';
 import { RouteScreen } from '../navigation/RouteScreen';
 import { ALL_ROUTES } from '../routes';
 
-/** Screens that do their work and give way to another. */
-const LEADS_TO = { Capture: 'Library' };
-
 /** One record for each param that a path can name, and something in Trash. */
 function fillNotebook(tx) {
   const { bit, version } = createBit(tx, { title: 'Gate B' }, { body: 'It is a lifestyle.' });
@@ -79,7 +76,7 @@ describe.each(['phone', 'tablet'])('on a %s', (size) => {
       await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
 
       const drawn = screen.UNSAFE_getAllByType(RouteScreen).map(({ props }) => props.route.name);
-      expect(drawn).toContain(LEADS_TO[name] ?? name);
+      expect(drawn).toContain(name);
       const failures = screen.queryAllByText(/Something went wrong|could not be loaded/);
       expect(failures.map(({ props }) => props.children)).toEqual([]);
       expect(screen.getAllByRole('button').length).toBeGreaterThan(0);
