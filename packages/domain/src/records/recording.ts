@@ -41,6 +41,7 @@ export const recordingSchema = v.object({
   laughs: v.array(laughSchema),
   /** A device keeps its own running or failed attempt to itself, and reads both as pending. */
   transcriptState: v.picklist(['pending', 'running', 'done', 'failed']),
+  transcriptFailure: v.nullable(v.string()),
   transcript: v.array(segmentSchema),
 });
 export type Recording = v.InferOutput<typeof recordingSchema>;
@@ -56,6 +57,7 @@ export const newRecording = (fields: Essentials & Partial<Recording>): Recording
   peaks: null,
   laughs: [],
   transcriptState: 'pending',
+  transcriptFailure: null,
   transcript: [],
   ...fields,
 });

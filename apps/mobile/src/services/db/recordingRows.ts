@@ -4,7 +4,7 @@ import type { Reader } from './reader';
 
 export type RecordingRow = Omit<
   Recording,
-  'peaks' | 'laughs' | 'transcript' | 'transcriptState'
+  'peaks' | 'laughs' | 'transcript' | 'transcriptState' | 'transcriptFailure'
 > & { laughCount: number };
 
 /** Every recording or those with these ids, the latest first, without what makes one large. */
