@@ -2,6 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import APP_ICONS from '../apps/mobile/config/appIcons.json' with { type: 'json' };
 import { ensureChromium } from './lib/chromium.mjs';
 import { APP } from './lib/project.mjs';
 
@@ -29,12 +30,27 @@ const square = (cornerRadius = 0) =>
 
 writeFileSync(path.join(APP, 'public/icon.svg'), draw({ scale: 1.2, ground: square(22) }));
 
+const alternates = Object.entries(APP_ICONS).flatMap(([name, inks]) => {
+  const swaps = new Map([
+    [NIGHT, inks.ground],
+    [GOLD, inks.microphone],
+    [OCHRE, inks.page],
+  ]);
+  const inked = (/** @type {string} */ svg) =>
+    svg.replace(/#\w{6}\b/g, (ink) => swaps.get(ink) ?? ink);
+  return [
+    [`icon${name}.png`, inked(draw({ scale: 1, ground: square() }))],
+    [`mark${name}.png`, inked(draw({ scale: 0.72 }))],
+  ];
+});
+
 const browser = await chromium.launch({ executablePath: await ensureChromium() });
 const page = await browser.newPage({ viewport: { width: SIZE_PX, height: SIZE_PX } });
 for (const [name, svg] of Object.entries({
   'icon.png': draw({ scale: 1, ground: square() }),
   // Android may crop an adaptive icon to a circle 61% as wide.
   'mark.png': draw({ scale: 0.72 }),
+  ...Object.fromEntries(alternates),
 })) {
   await page.setContent(`<body style="margin: 0; display: grid">${svg}</body>`);
   await page.screenshot({ path: path.join(APP, 'assets', name), omitBackground: true });

@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     // Expo's template and libraries ask for these; the app uses none of them.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_AUDIO',
@@ -87,6 +88,8 @@ const config: ExpoConfig = {
         ],
       },
     ],
+    // Widgets, shortcuts, icons, watch and car. Their switches are in config/switches.js.
+    './config/withExtras',
   ],
 };
 

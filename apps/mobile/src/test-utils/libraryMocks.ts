@@ -74,3 +74,18 @@ jest.mock(
 
 jest.mock('expo-audio', () => jest.requireActual('./playerMocks').audio);
 jest.mock('expo-video', () => jest.requireActual('./playerMocks').video);
+
+jest.mock('expo-alternate-app-icons', () => ({
+  supportsAlternateIcons: true,
+  getAppIconName: () => null,
+  setAlternateAppIcon: jest.fn(async (name: string | null) => name),
+}));
+jest.mock('expo-quick-actions', () => ({
+  setItems: async () => {},
+  addListener: () => ({ remove() {} }),
+}));
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(async () => {}),
+  getSharedPayloads: jest.fn(() => []),
+  clearSharedPayloads: jest.fn(),
+}));

@@ -7,6 +7,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { THEME_CHOICES } from '@/services/device/deviceSettings';
 import { BIT_FONTS } from '@/theme';
 import { AccentPicker } from './AccentPicker';
+import { AppIconRow } from './AppIconRow';
 
 export function AppearanceSection() {
   const { t } = useTranslation('settings');
@@ -35,6 +36,7 @@ export function AppearanceSection() {
           {t('bitFont.sample')}
         </AppText>
       </SettingsRow>
+      <AppIconRow />
     </SettingsGroup>
   );
 }

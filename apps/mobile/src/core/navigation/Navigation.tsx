@@ -11,6 +11,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useServices } from '@/hooks/useServices';
 import { AREAS } from '@/i18n';
 import { useTheme } from '@/theme';
+import { useOutside } from '../outside/useOutside';
 import { ALL_ROUTES, FULL_SCREEN_ROUTES, SHARED_ROUTES, TABS } from '../routes';
 import { EDITOR_ROUTES } from '../routes/editor';
 import { linking, TABS_ROUTE } from './links';
@@ -100,6 +101,7 @@ export function Navigation() {
   useCloudRounds();
   useRunningHearing();
   useRecordingRecovery();
+  useOutside();
   return (
     <NavigationContainer
       theme={theme}

@@ -1,0 +1,2 @@
+/** Only Android's widgets are drawn by the app's own code. */
+export function registerWidgetTask(): void {}
