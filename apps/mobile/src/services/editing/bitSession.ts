@@ -128,6 +128,7 @@ export function createBitSession(
     const first = bit?.versions[0];
     if (first && !isStored && !isMadeHere) {
       isMadeHere = true;
+      drafts.remove(NEW_BIT_KEY);
       autosave.change(bitId, {}, [{ id: first.id, fields: { createdAt: first.createdAt } }]);
     }
     autosave.change(bitId, fields, versions);
