@@ -5,7 +5,7 @@ import {
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PushedHeader } from '@/components/common/PushedHeader';
@@ -13,6 +13,7 @@ import { Screen } from '@/components/common/Screen';
 import { TroubleNotice } from '@/components/recordings/TroubleNotice';
 import { UnsavedTakes } from '@/components/recordings/UnsavedTakes';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useLock } from '@/hooks/useLock';
 import { useRecorder, useRecorderState } from '@/hooks/useRecorder';
 import { useAppDispatch, useServices } from '@/hooks/useServices';
 import { keepSpokenBit } from '@/services/hearing/spokenBit';
@@ -39,9 +40,15 @@ export function SpokenCapture({ recordingId }: { recordingId?: string }) {
 
   const record = () => start('audio');
   const recordAtOnce = useEffectEvent(record);
+  const unlocked = useLock().cover === 'open';
+  const asked = useRef(false);
+  // A link mounts this behind the lock. It asks once, since a permission prompt veils the app too.
   useEffect(() => {
-    if (!recordingId) recordAtOnce();
-  }, [recordingId]);
+    if (recordingId) asked.current = false;
+    if (recordingId || !unlocked || asked.current) return;
+    asked.current = true;
+    recordAtOnce();
+  }, [recordingId, unlocked]);
 
   const rollingId = phase === 'rolling' ? spoken?.id : undefined;
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { ExpoSpeechRecognitionModule as Speech } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
-import { openSpeechEngine as openIos } from '../speechEngine';
+import { openSpeechEngine as openIos } from '../speechEngine.ts';
 import { openSpeechEngine as openAndroid } from '../speechEngine.android';
 
 const mockPhone = {};
