@@ -1,8 +1,7 @@
 // Draws the app's mark, a microphone before a page, and writes each file that the platforms need.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
-import APP_ICONS from '../apps/mobile/config/appIcons.json' with { type: 'json' };
 import { ensureChromium } from './lib/chromium.mjs';
 import { APP } from './lib/project.mjs';
 
@@ -10,6 +9,7 @@ const NIGHT = '#0E0D10';
 const GOLD = '#FFD166';
 const OCHRE = '#C58B1B';
 const SIZE_PX = 1024;
+const APP_ICONS = JSON.parse(readFileSync(path.join(APP, 'config/appIcons.json'), 'utf8'));
 
 // The grille is cut out, not painted, so the mark also works as a one-colour shape.
 const MARK = `
