@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
@@ -8,7 +8,7 @@ import { ensureLabels } from '@/services/material/labels';
 import { useLabelsQuery } from '@/stores/libraryApi';
 import { SPACE } from '@/theme';
 import { ChipGroup } from './ChipGroup';
-import { LabelFinder } from './LabelFinder';
+import { LabelFinder, type LabelFinderRef } from './LabelFinder';
 
 interface LabelEditorProps {
   labelIds: string[];
@@ -26,6 +26,10 @@ export function LabelEditor({ labelIds, onChange }: LabelEditorProps) {
   useEffect(() => {
     latest.current = labelIds;
   }, [labelIds]);
+
+  const finder = useRef<LabelFinderRef>(null);
+  // Leaving adds what is typed. A layout effect ends while the field is still there to ask.
+  useLayoutEffect(() => () => finder.current?.submit(), []);
 
   function change(ids: string[]) {
     latest.current = [...new Set(ids)];
@@ -55,7 +59,7 @@ export function LabelEditor({ labelIds, onChange }: LabelEditorProps) {
             />
           ))}
       </ChipGroup>
-      <LabelFinder exceptIds={labelIds} onPick={add} />
+      <LabelFinder ref={finder} exceptIds={labelIds} onPick={add} />
     </View>
   );
 }

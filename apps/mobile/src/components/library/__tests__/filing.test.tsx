@@ -38,6 +38,10 @@ test('the Bit Editor makes a label, reuses one whatever its case, and takes one 
 
   fireEvent.press(screen.getByRole('button', { name: /Remove.*Health/ }));
   await expectLabels(device, 'gym', ['Housing']);
+
+  await typeLabel('Left typed');
+  await press('sheet-close');
+  await expectLabels(device, 'gym', ['Housing', 'Left typed']);
 });
 
 test('selected bits are labelled and added to a set together, and Undo takes the set back', async () => {
