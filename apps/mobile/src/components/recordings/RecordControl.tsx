@@ -1,5 +1,4 @@
 import { RECORDING_KINDS, type RecordingSource } from '@notebook/domain/records/recording';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -9,25 +8,8 @@ import { useRecorder, useRecorderState } from '@/hooks/useRecorder';
 import { useServices } from '@/hooks/useServices';
 import { CORNER, SPACE } from '@/theme';
 import { CameraPreview } from './CameraPreview';
-import { timeText } from './recordingText';
+import { RollingClock } from './RollingClock';
 import { TroubleNotice } from './TroubleNotice';
-
-const TICK_MS = 500;
-
-function RollingClock({ since }: { since: number }) {
-  const { t } = useTranslation('recordings');
-  const { now } = useServices();
-  const [elapsedMs, setElapsedMs] = useState(0);
-  useEffect(() => {
-    const timer = setInterval(() => setElapsedMs(Math.max(0, now() - since)), TICK_MS);
-    return () => clearInterval(timer);
-  }, [now, since]);
-  return (
-    <AppText role="timer" variant="time" tone="bad" testID="record-elapsed" style={styles.grows}>
-      {t('record.rolling', { clock: timeText(elapsedMs) })}
-    </AppText>
-  );
-}
 
 /** One tap records audio or video. On a phone, video lasts only while this is on the screen. */
 export function RecordControl({ source }: { source: RecordingSource }) {
@@ -53,7 +35,9 @@ export function RecordControl({ source }: { source: RecordingSource }) {
           ) : (
             <>
               <Icon name="radio-button-on" tone="bad" />
-              <RollingClock since={take.createdAt} />
+              <View style={styles.grows}>
+                <RollingClock since={take.createdAt} />
+              </View>
             </>
           )}
           <Button

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
+import { RollingClock } from '@/components/recordings/RollingClock';
 import { TroubleNotice } from '@/components/recordings/TroubleNotice';
 import { UnsavedTakes } from '@/components/recordings/UnsavedTakes';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -102,7 +103,9 @@ export function SpokenCapture({ recordingId }: { recordingId?: string }) {
             testID: 'capture-stop',
             onPress: recorder.stop,
           }}
-        />
+        >
+          <RollingClock since={spoken.createdAt} />
+        </EmptyState>
       );
     }
     if (recordingId && unsaved.some(({ take: { id } }) => id === recordingId)) {
