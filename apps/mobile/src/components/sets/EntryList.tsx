@@ -26,7 +26,7 @@ import type { AnyEntry } from './setText';
 import type { SetActions } from './useSetActions';
 
 /** About a screenful. Mounting a hundred at once would freeze the screen just as it appears. */
-const ROWS_AT_A_TIME = 10;
+const ROWS_AT_A_TIME = 12;
 
 function useRowLimit(rowCount: number) {
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);

@@ -31,7 +31,8 @@ export function Block({ id, controller, shift, role, children }: BlockProps) {
   return (
     <Animated.View
       role={role}
-      style={{ transform: [{ translateY }] }}
+      // A transform on each of a hundred rows slows every repaint, so it is there only in a drag.
+      style={shift !== undefined && { transform: [{ translateY }] }}
       onLayout={({ nativeEvent }) => controller.setHeight(id, nativeEvent.layout.height)}
     >
       {children}
