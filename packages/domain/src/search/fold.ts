@@ -2,14 +2,15 @@ import { UNSPACED_RANGES } from '../text/words';
 
 export const APOSTROPHES = "'`´‘’‛ʻʼ′＇";
 
-/** Accents, Hebrew and Arabic vowel points, invisible joiners, and what only restyles an emoji. */
+/** Accents, Hebrew and Arabic vowel points, the Hindi dot, joiners, and what restyles an emoji. */
 const IGNORED = new RegExp(
   `[${APOSTROPHES}\\u00ad\\u0300-\\u036f\\u0591-\\u05bd\\u05bf-\\u05c2\\u05c7\\u0640` +
-    '\\u064b-\\u065f\\u0670\\u200c-\\u200f\\u2060\\u20e3\\ufe00-\\ufe0f\\ufeff' +
+    '\\u064b-\\u065f\\u0670\\u093c\\u200c-\\u200f\\u2060\\u20e3\\ufe00-\\ufe0f\\ufeff' +
     '\\u{1f3fb}-\\u{1f3ff}\\u{e0020}-\\u{e007f}]',
   'u',
 );
-const EMOJI = /[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}]/u;
+/** With the symbols that are typed like emoji, such as ★ and ♪. */
+const EMOJI = /[\p{Extended_Pictographic}\u2600-\u2767\u{1f1e6}-\u{1f1ff}]/u;
 const UNSPACED = new RegExp(`[${UNSPACED_RANGES}\\u3005-\\u3007]`, 'u');
 const WORD_CHARACTER = /[\p{L}\p{N}\p{M}]/u;
 const NEEDS_FOLDING = /['`\u0080-\u{10ffff}]/gu;

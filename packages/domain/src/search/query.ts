@@ -7,9 +7,13 @@ export interface Term {
   open: boolean;
 }
 
-const QUOTES = '"“”„‟«»「」＂';
-const PIECE = new RegExp(`[${QUOTES}]([^${QUOTES}]*)([${QUOTES}]?)|[^\\s${QUOTES}]+`, 'g');
+const QUOTES = '"“”„‟«»「」『』＂';
+/** In unspaced scripts, these part words as a space does. */
+const STOPS = '，、。；！？';
+const PIECE = new RegExp(`[${QUOTES}]([^${QUOTES}]*)([${QUOTES}]?)|[^\\s${STOPS}${QUOTES}]+`, 'g');
 const NOT_BEGUN = new RegExp(`^[\\s#${QUOTES}]*$`);
+/** "sh**" and "100%" are finished words, and do not go on to "she" and "1000". */
+const FINISHED = /(?:\*\*|%)$/;
 
 /** False while the box holds only what a search may start with, such as a quotation mark. */
 export const isSearch = (query: string) => !NOT_BEGUN.test(query);
@@ -23,7 +27,7 @@ export function parseQuery(query: string): Term[] {
     if (last === undefined) continue;
     // One letter is a whole word ("plan b", "f***") unless the user is still typing it.
     const stillTyping = index + piece.length === query.length && /[\p{L}\p{N}]$/u.test(piece);
-    const open = !closingQuote && (last.length > 1 || stillTyping);
+    const open = !closingQuote && !FINISHED.test(piece) && (last.length > 1 || stillTyping);
     terms.set(`${words.join(' ')}/${open}`, { words, open });
   }
   return [...terms.values()];

@@ -121,7 +121,7 @@ async function estimatesAtNewPace(db: Reader): Promise<Statement> {
 
 /** One list row and one search document for each live bit. */
 export const bitRows: Projection = {
-  revision: 1,
+  revision: 2,
   tables: {
     bit_rows: `CREATE TABLE bit_rows (
       n INTEGER PRIMARY KEY, id TEXT NOT NULL, version_id TEXT NOT NULL,
