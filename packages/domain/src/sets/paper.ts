@@ -32,7 +32,12 @@ export const PAGE_MARGIN_PT = 42;
 /** Rows of this height in all, with the headings, fit on Letter, which is shorter than A4. */
 const LIST_HEIGHT_PT = 600;
 const ROWS_PER_PAGE = 20;
-const ROW_MAX_PT = 56;
+const ROW_MAX_PT = 64;
+/** Between the two columns of times on A4, which is narrower than Letter. */
+const LABEL_WIDTH_PT = 360;
+/** A label that does not fit at this size is cut: any smaller cannot be read from the stool. */
+const LABEL_MIN_PT = 16;
+const LABEL_LEADING = 1.15;
 
 const page = (paper: Paper, style: string, content: string) => `<!DOCTYPE html>
 <html lang="${escaped(paper.language)}"><head><meta charset="utf-8">
@@ -52,7 +57,23 @@ ${style}
 ${content}
 </body></html>`;
 
-/** To be read from a stool: one line an entry, as large as the page allows. */
+/** A guess on the wide side, since a page that runs no script cannot measure its text. */
+const widthInEms = (text: string) =>
+  [...text].reduce((ems, it) => ems + (it > '\u2e80' ? 1.05 : /\p{Lu}/u.test(it) ? 0.78 : 0.56), 0);
+
+/** A long label is set smaller, and on two lines where its row has room, before it is cut. */
+function labelStyle(label: string, rowPt: number): string {
+  const fullPt = Math.min(30, rowPt * 0.3 + 12);
+  const oneLinePt = LABEL_WIDTH_PT / widthInEms(label);
+  const twoLinesPt = (rowPt - 3) / (2 * LABEL_LEADING);
+  const wraps = twoLinesPt >= Math.max(oneLinePt, LABEL_MIN_PT);
+  // Lines break between words, so two hold less than twice as much as one.
+  const fittingPt = wraps ? Math.min(twoLinesPt, oneLinePt * 1.8) : oneLinePt;
+  const sizePt = Math.floor(Math.max(LABEL_MIN_PT, Math.min(fullPt, fittingPt)));
+  return `font-size: ${sizePt}pt; -webkit-line-clamp: ${wraps ? 2 : 1}`;
+}
+
+/** To be read from a stool: one row an entry, as large as the page allows. */
 export function setListPage(paper: Paper): string {
   const rowPt = Math.min(
     ROW_MAX_PT,
@@ -62,9 +83,9 @@ export function setListPage(paper: Paper): string {
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
 th { font: bold 9pt/20pt sans-serif; text-align: start; text-transform: uppercase }
 tr { break-inside: avoid }
-td { height: ${Math.floor(rowPt)}pt; border-top: 0.5pt solid #999; line-height: 1.25 }
-h1, .entry { overflow: hidden; text-overflow: ellipsis; white-space: nowrap }
-.entry { font-size: ${Math.round(rowPt * 0.3 + 12)}pt; font-weight: bold }
+td { height: ${Math.floor(rowPt)}pt; border-top: 0.5pt solid #999; line-height: ${LABEL_LEADING} }
+h1 { overflow: hidden; text-overflow: ellipsis; white-space: nowrap }
+.entry { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; font-weight: bold }
 td.time { font-size: 15pt }
 th:first-child, th:last-child { width: 72pt }
 th:last-child, td:last-child { text-align: end }`;
@@ -73,7 +94,8 @@ th:last-child, td:last-child { text-align: end }`;
   const rows = paper.entries.map(
     (row) =>
       `<tr><td class="time">${clockText(row.startSec)}</td>` +
-      `<td class="entry" dir="auto">${escaped(row.label)}</td>` +
+      `<td><div class="entry" style="${labelStyle(row.label, rowPt)}">` +
+      `<bdi>${escaped(row.label)}</bdi></div></td>` +
       `<td class="time">${lengthText(row)}</td></tr>`,
   );
   return page(
@@ -113,7 +135,9 @@ function writingHtml({ body, formats }: NonNullable<PaperEntry['writing']>): str
 
 /** Every word of the set, each entry in its own version. */
 export function scriptPage(paper: Paper): string {
+  const { start, length } = paper.columns;
   const style = `
+@page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 10pt Georgia, serif } }
 section { margin-top: 14pt }
 section + section { padding-top: 10pt; border-top: 0.5pt solid #999 }
 .heading { break-inside: avoid; break-after: avoid; margin-bottom: 4pt }
@@ -122,7 +146,11 @@ h2 { font-size: 16pt; line-height: 1.3 }
 .words { white-space: pre-wrap; unicode-bidi: plaintext }
 small { font-size: inherit; font-style: italic; color: #555 }`;
   const sections = paper.entries.map((entry) => {
-    const figures = [clockText(entry.startSec), lengthText(entry), entry.note].filter(Boolean);
+    const figures = [
+      `${start} ${clockText(entry.startSec)}`,
+      `${length} ${lengthText(entry)}`,
+      entry.note,
+    ].filter(Boolean);
     // An untitled bit goes by its opening line, which is about to be printed anyway.
     const untitled = entry.writing !== null && openingLine(entry.writing.body) === entry.title;
     const heading = untitled ? '' : `<h2 dir="auto">${escaped(entry.title)}</h2>`;

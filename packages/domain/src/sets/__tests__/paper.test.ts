@@ -45,3 +45,15 @@ test('plain text gives start times and lengths, with estimates marked', () => {
   );
   expect(scriptText(paperOf('Gym'))).toContain('0:00  Gym (~0:45)\nGym\n\n0:45  Crowd (1:00)');
 });
+
+test.each([
+  ['a short cue is as large as its row allows', 'GYM', 2, 30, 1],
+  ['a long cue takes two lines in a short set', 'THE GYM THAT MISSES ME TERRIBLY', 2, 26, 2],
+  ['a long cue shrinks in a set of twenty', 'The gym that misses me terribly, alas', 20, 17, 1],
+  ['no cue is too small to read', 'ha '.repeat(40), 20, 16, 1],
+])('%s', (_name, cue, count, sizePt, lines) => {
+  const paper = paperOf(cue);
+  expect(setListPage({ ...paper, entries: Array(count).fill(paper.entries[0]) })).toContain(
+    `font-size: ${sizePt}pt; -webkit-line-clamp: ${lines}`,
+  );
+});
