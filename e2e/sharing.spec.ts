@@ -11,6 +11,7 @@ test(
     await lendCloudFolder(sender);
     await capture(sender, JOKE);
     await byId(sender, 'bit-row').click();
+    await byId(sender, 'bit-menu').click();
     await byId(sender, 'bit-pitch').click();
     await expect(byId(sender, 'shared-item')).toContainText(JOKE);
     await byId(sender, 'share-own-name').fill('Sender');

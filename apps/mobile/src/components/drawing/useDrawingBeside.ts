@@ -26,5 +26,5 @@ export function useDrawingBeside(session: BitSession, versionId: string) {
     if (params.fullWidth !== fullWidth) navigation.setParams({ fullWidth });
   }, [fullWidth, navigation, params.fullWidth]);
 
-  return { isBeside, isOffered: wide || hasInk, toggle: () => choose(!isBeside) };
+  return { isBeside, hasInk, toggle: () => choose(!isBeside) };
 }

@@ -17,6 +17,7 @@ import { useServices } from '@/hooks/useServices';
 import type { BitOutline, BitSession } from '@/services/editing/bitSession';
 import { SPACE, useStyles, type Theme } from '@/theme';
 import { AlternatesSheet } from './AlternatesSheet';
+import { BitButtons, BitMenu } from './BitActions';
 import { BitBody } from './BitBody';
 import { BitDetailsForm } from './BitDetailsForm';
 import { BitSummary } from './BitSummary';
@@ -27,7 +28,6 @@ import { placeOfHit, type HiddenPlace } from './placeOfHit';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { TitleField } from './TitleField';
 import { Toolbar } from './Toolbar';
-import { useBitActions } from './useBitActions';
 import { useBodyPage } from './useBodyPage';
 import { VersionBar } from './VersionBar';
 import { VersionMenu } from './VersionMenu';
@@ -37,7 +37,7 @@ const DETAILS_BESIDE_FROM_PT = 1_260;
 const DETAILS_WIDTH_PT = 304;
 
 type OpenSheet =
-  HiddenPlace | { name: 'versions' | 'compare' | 'callback' | 'addToSet' | 'drawing' };
+  HiddenPlace | { name: 'menu' | 'versions' | 'compare' | 'callback' | 'addToSet' | 'drawing' };
 
 interface BitEditorProps {
   session: BitSession;
@@ -74,7 +74,6 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
     setSheet(next);
   }
   const addToSet = () => void session.settle().then(() => open({ name: 'addToSet' }));
-  const actions = useBitActions(session, addToSet);
 
   const details = (
     <BitDetailsForm
@@ -91,14 +90,14 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
       <View style={styles.columns}>
         <View style={styles.fill}>
           <PushedHeader title={onlyWords ? t('versions.spoken', bit.shown) : undefined}>
-            {!onlyWords && drawing.isOffered && (
+            {wide && (
               <IconButton
                 icon="brush-outline"
                 label={t('drawing:title')}
                 aria-expanded={drawing.isBeside}
                 variant={drawing.isBeside ? 'filled' : 'plain'}
                 testID="drawing-open"
-                onPress={wide ? drawing.toggle : () => open({ name: 'drawing' })}
+                onPress={drawing.toggle}
               />
             )}
             {onlyWords ? (
@@ -108,7 +107,11 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
                 onPress={() => run({ name: 'blur' })}
               />
             ) : (
-              actions.map((action) => <IconButton key={action.testID} {...action} />)
+              <BitButtons
+                session={session}
+                onAddToSet={addToSet}
+                onMenu={() => open({ name: 'menu' })}
+              />
             )}
           </PushedHeader>
           <SaveFailureNotice bitId={session.bitId} />
@@ -166,6 +169,12 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
       >
         {details}
       </Sheet>
+      <BitMenu
+        session={session}
+        open={sheet?.name === 'menu'}
+        onClose={close}
+        onShowDrawing={!wide && drawing.hasInk ? () => open({ name: 'drawing' }) : undefined}
+      />
       <VersionMenu
         session={session}
         bit={bit}

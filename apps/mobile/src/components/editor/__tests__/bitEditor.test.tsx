@@ -121,6 +121,7 @@ test('a bit cannot be made its own setup, and names the one that is chosen', asy
 
 test('a deleted bit can be restored from its link, and an unknown one says so', async () => {
   let app = await renderApp({ device: await deviceWithBit(), url: '/bits/bit' });
+  await press('bit-menu');
   await press('bit-delete');
   await press('confirm-accept');
   await screen.findByText('Write your first bit');
