@@ -2,7 +2,7 @@ import { TARGET_MAX_SEC } from '@notebook/domain/limits';
 import type { FitRefusal } from '@notebook/domain/sets/fit';
 import type { ResolvedEntry, Timeline } from '@notebook/domain/sets/timeline';
 import { clockText } from '@notebook/domain/time/clockText';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/common/Sheet';
@@ -43,49 +43,6 @@ export function FitSheet({ setId, filter, onApply, onClose, ...set }: FitSheetPr
   const { data: proposal, error, isFetching } = useFitProposalQuery({ setId, targetSec, filter });
   const onlyTarget = !!proposal?.refusal && targetSec !== set.targetSec;
 
-  const footer = (
-    <>
-      <Segmented
-        label={t('fit.usual')}
-        options={USUAL_MINUTES.map((minutes) => ({
-          value: String(minutes * 60),
-          label: t('fit.minutes', { minutes }),
-          testID: `fit-${minutes}`,
-        }))}
-        value={String(targetSec)}
-        onChange={(seconds) => setTargetSec(Number(seconds))}
-      />
-      <View style={styles.line}>
-        <IconButton
-          icon="remove"
-          variant="chip"
-          label={t('fit.shorter')}
-          disabled={targetSec <= STEP_SEC}
-          onPress={() => setTargetSec(targetSec - STEP_SEC)}
-        />
-        <AppText variant="time">{clockText(targetSec)}</AppText>
-        <IconButton
-          icon="add"
-          variant="chip"
-          label={t('fit.longer')}
-          disabled={targetSec + STEP_SEC > TARGET_MAX_SEC}
-          onPress={() => setTargetSec(targetSec + STEP_SEC)}
-        />
-        <Button
-          label={t(onlyTarget ? 'fit.targetOnly' : 'fit.apply')}
-          disabled={!proposal || !!error || (!!proposal.refusal && !onlyTarget)}
-          busy={isFetching}
-          testID="fit-apply"
-          onPress={() => {
-            onClose();
-            if (proposal) onApply(proposal);
-          }}
-          style={styles.grows}
-        />
-      </View>
-    </>
-  );
-
   return (
     <Sheet
       open
@@ -93,7 +50,21 @@ export function FitSheet({ setId, filter, onApply, onClose, ...set }: FitSheetPr
       title={t('fit.title')}
       subtitle={proposal ? t('fit.now', { clock: clockText(proposal.before.totalSec) }) : undefined}
       header={proposal && <ShortSummary timeline={proposal.after} testID="fit-total" />}
-      footer={footer}
+      footer={
+        <TargetChoice targetSec={targetSec} onChange={setTargetSec}>
+          <Button
+            label={t(onlyTarget ? 'fit.targetOnly' : 'fit.apply')}
+            disabled={!proposal || !!error || (!!proposal.refusal && !onlyTarget)}
+            busy={isFetching}
+            testID="fit-apply"
+            onPress={() => {
+              onClose();
+              if (proposal) onApply(proposal);
+            }}
+            style={styles.grows}
+          />
+        </TargetChoice>
+      }
     >
       {!!error && <Notice tone="bad" message={failureCause(error)} />}
       {!error && !proposal && <Skeleton rows={2} />}
@@ -105,6 +76,49 @@ export function FitSheet({ setId, filter, onApply, onClose, ...set }: FitSheetPr
         </AppText>
       )}
     </Sheet>
+  );
+}
+
+interface TargetChoiceProps {
+  targetSec: number;
+  onChange: (seconds: number) => void;
+  /** Stands at the end of the stepper's line. */
+  children: ReactNode;
+}
+
+function TargetChoice({ targetSec, onChange, children }: TargetChoiceProps) {
+  const { t } = useTranslation('sets');
+  return (
+    <>
+      <Segmented
+        label={t('fit.usual')}
+        options={USUAL_MINUTES.map((minutes) => ({
+          value: String(minutes * 60),
+          label: t('fit.minutes', { minutes }),
+          testID: `fit-${minutes}`,
+        }))}
+        value={String(targetSec)}
+        onChange={(seconds) => onChange(Number(seconds))}
+      />
+      <View style={styles.line}>
+        <IconButton
+          icon="remove"
+          variant="chip"
+          label={t('fit.shorter')}
+          disabled={targetSec <= STEP_SEC}
+          onPress={() => onChange(targetSec - STEP_SEC)}
+        />
+        <AppText variant="time">{clockText(targetSec)}</AppText>
+        <IconButton
+          icon="add"
+          variant="chip"
+          label={t('fit.longer')}
+          disabled={targetSec + STEP_SEC > TARGET_MAX_SEC}
+          onPress={() => onChange(targetSec + STEP_SEC)}
+        />
+        {children}
+      </View>
+    </>
   );
 }
 

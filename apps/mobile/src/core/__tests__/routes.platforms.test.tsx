@@ -1,7 +1,9 @@
+import { bitEntry } from '@notebook/domain/sets/arrange';
 import { newRecording } from '@notebook/domain/records/recording';
 import { screen, waitFor } from '@testing-library/react-native';
 import { performedOf } from '@notebook/domain/shows/snapshot';
 import { createBit } from '@/services/material/createBit';
+import { createSet } from '@/services/sets/writeSet';
 import { createBooker, createVenue } from '@/services/shows/venues';
 import { renderApp } from '@/test-utils/renderApp';
 import { testDevice } from '@/test-utils/testDevice';
@@ -12,18 +14,8 @@ import { ALL_ROUTES } from '../routes';
 function fillNotebook(tx) {
   const { bit, version } = createBit(tx, { title: 'Gate B' }, { body: 'It is a lifestyle.' });
   tx.put('bit', { ...createBit(tx, { title: 'Hack premise' }, {}).bit, deleted: true });
-  const setId = tx.newId();
-  tx.put('set', {
-    id: setId,
-    name: 'Tight five',
-    targetSec: 300,
-    entries: [{ type: 'bit', id: tx.newId(), bitId: bit.id, versionId: version.id }],
-    bench: [],
-    openerEntryId: null,
-    closerEntryId: null,
-    createdAt: tx.now,
-    updatedAt: tx.now,
-  });
+  const entries = [bitEntry(tx.newId(), bit.id, version.id)];
+  const setId = createSet(tx, { name: 'Tight five', entries }).id;
   const venueId = createVenue(tx, 'The Cellar');
   const snapshot = [performedOf({ id: 'told', title: 'Gate B', seconds: 2, writing: version })];
   tx.put('show', { id: 'show', date: '2027-01-05', venueId, notes: '', snapshot, createdAt: 1 });

@@ -1,12 +1,8 @@
 import { applyInk } from '@notebook/domain/drawing/strokes';
+import { blankVersion } from '@notebook/domain/records/blank';
 import type { Version } from '@notebook/domain/records/version';
-import { copyName, FIRST_VERSION_NAME } from '@notebook/domain/versions/versionName';
-import {
-  BLANK_WRITING,
-  copyOfWriting,
-  fingerprintOf,
-  isBlank,
-} from '@notebook/domain/writing/writing';
+import { copyName } from '@notebook/domain/versions/versionName';
+import { copyOfWriting, fingerprintOf, isBlank } from '@notebook/domain/writing/writing';
 import type { Transaction } from '../db/transaction';
 import { createBit } from '../material/createBit';
 import type { BitEdit, VersionEdit } from './bitEdit';
@@ -47,12 +43,7 @@ export async function saveBitEdit(tx: Transaction, edit: BitEdit): Promise<void>
     const stored = storedVersions.get(version.id);
     if (stored && wouldLoseText(stored, version)) tx.put('version', await keptCopyOf(tx, stored));
     tx.put('version', {
-      id: version.id,
-      bitId,
-      name: FIRST_VERSION_NAME,
-      targetSec: null,
-      createdAt: tx.now,
-      ...BLANK_WRITING,
+      ...blankVersion(version.id, bitId, tx.now),
       ...stored,
       ...version.fields,
       ...version.writing,

@@ -13,8 +13,8 @@ import type { Services } from '../services';
 import { discardIfEmpty } from './bitActions';
 import { createBitDrawings } from './bitDrawings';
 import {
-  blankBit,
   readOpenBit,
+  unstoredBit,
   withUnsaved,
   type BitDetails,
   type OpenBit,
@@ -116,7 +116,7 @@ export function createBitSession(
         isStored = true;
         show(stored);
       } else if (unsaved || (isNew && !isStored)) {
-        show(bit ?? blankBit(unsaved?.versions[0]?.id ?? newId(), now()));
+        show(bit ?? unstoredBit(bitId, unsaved?.versions[0]?.id ?? newId(), now()));
       } else publish({ phase: 'missing' });
     } catch (error) {
       // With a bit on screen the text stays there, and its next save reports the storage.

@@ -1,4 +1,6 @@
+import { bitEntry } from '@notebook/domain/sets/arrange';
 import { createBit } from '@/services/material/createBit';
+import { createSet } from '../../sets/writeSet';
 import { testDevice } from '@/test-utils/testDevice';
 import { destroyFromTrash, readTrashItem, readTrashKeys, restoreFromTrash } from '../trash';
 
@@ -9,18 +11,8 @@ async function notebookWithBit() {
     const { bit, version } = createBit(tx, {}, { body: '\nGate B is a lifestyle.\nTag.' });
     const clean = { ...version, id: tx.newId(), name: 'Clean', body: 'Gate B is lovely.' };
     tx.put('version', clean);
-    const set = tx.newId();
-    tx.put('set', {
-      id: set,
-      name: 'Tight five',
-      targetSec: 300,
-      entries: [{ type: 'bit', id: tx.newId(), bitId: bit.id, versionId: version.id }],
-      bench: [],
-      openerEntryId: null,
-      closerEntryId: null,
-      createdAt: tx.now,
-      updatedAt: tx.now,
-    });
+    const entries = [bitEntry(tx.newId(), bit.id, version.id)];
+    const set = createSet(tx, { name: 'Tight five', entries }).id;
     return { bit: bit.id, first: version.id, version: clean.id, set };
   });
   const remove = (kind) => notebook.write((tx) => tx.patch(kind, [ids[kind]], { deleted: true }));
