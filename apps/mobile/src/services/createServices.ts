@@ -3,9 +3,9 @@ import { openNotebook } from './db/notebook';
 import type { Environment } from './db/transaction';
 import { startAutosave } from './drafts/autosave';
 import { createDraftStore, type DraftStorage } from './drafts/draftStore';
+import { recoverDrafts } from './drafts/recordDrafts';
 import { createHearingRunner } from './hearing/runner';
 import type { MediaStore } from './media/mediaStore';
-import { recoverNotes } from './drafts/notesDraft';
 import { createRecorder } from './recording/recorder';
 import type { Services } from './services';
 import { createSharingRunner } from './sharing/runner';
@@ -24,7 +24,7 @@ export async function createServices(
   const notebook = await openNotebook(driver, environment, media.remove);
   const drafts = createDraftStore(draftStorage);
   const autosave = await startAutosave(notebook, drafts);
-  await recoverNotes({ notebook, drafts });
+  await recoverDrafts({ notebook, drafts });
   const stage = createStage(drafts, () => readClocks(environment.now));
   const recorder = createRecorder({ ...environment, notebook, drafts, media }, loadEquipment);
   async function erase() {

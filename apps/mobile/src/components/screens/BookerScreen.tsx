@@ -1,10 +1,9 @@
-import type { Booker } from '@notebook/domain/records/venue';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LineField } from '@/components/shows/LineField';
 import { MissingPage, RecordPage } from '@/components/shows/RecordPage';
 import { TiesGroup } from '@/components/shows/TiesGroup';
-import { useWrite } from '@/components/shows/useWrite';
+import { useSaveFields } from '@/hooks/useSaveFields';
 import { tieBooker } from '@/services/shows/venues';
 import { useBookersQuery, useVenuesQuery } from '@/stores/showsApi';
 import type { ScreenProps } from '@/utils/routeParams';
@@ -13,14 +12,13 @@ export function BookerScreen({ route }: ScreenProps<'Booker'>) {
   const { bookerId } = route.params;
   const { t } = useTranslation('shows');
   const navigation = useNavigation();
-  const write = useWrite();
+  const change = useSaveFields('booker', bookerId);
   const { data: bookers, isFetching, error, refetch } = useBookersQuery();
   const { data: venues = [] } = useVenuesQuery();
   const booker = bookers?.find(({ id }) => id === bookerId);
   if (!booker)
     return <MissingPage kind="booker" loading={isFetching} error={error} onRetry={refetch} />;
 
-  const change = (fields: Partial<Booker>) => write((tx) => tx.patch('booker', [bookerId], fields));
   return (
     <RecordPage key={bookerId} kind="booker" id={bookerId} name={booker.name}>
       <LineField

@@ -1,5 +1,4 @@
 import { meanOfGiven } from '@notebook/domain/ratings/trackRecord';
-import type { Venue } from '@notebook/domain/records/venue';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LineField } from '@/components/shows/LineField';
@@ -9,7 +8,7 @@ import { ShowsGroup } from '@/components/shows/ShowsGroup';
 import { ShowStars } from '@/components/shows/ShowStars';
 import { showFigures } from '@/components/shows/showText';
 import { TiesGroup } from '@/components/shows/TiesGroup';
-import { useWrite } from '@/components/shows/useWrite';
+import { useSaveFields } from '@/hooks/useSaveFields';
 import { tieBooker } from '@/services/shows/venues';
 import { useBookersQuery, useShowRowsQuery, useVenuesQuery } from '@/stores/showsApi';
 import type { ScreenProps } from '@/utils/routeParams';
@@ -18,7 +17,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
   const { venueId } = route.params;
   const { t } = useTranslation('shows');
   const navigation = useNavigation();
-  const write = useWrite();
+  const change = useSaveFields('venue', venueId);
   const { data: venues, isFetching, error, refetch } = useVenuesQuery();
   const { data: bookers = [] } = useBookersQuery();
   const { currentData: shows = [] } = useShowRowsQuery(venueId);
@@ -26,7 +25,6 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
   if (!venue)
     return <MissingPage kind="venue" loading={isFetching} error={error} onRetry={refetch} />;
 
-  const change = (fields: Partial<Venue>) => write((tx) => tx.patch('venue', [venueId], fields));
   return (
     <RecordPage key={venueId} kind="venue" id={venueId} name={venue.name}>
       <LineField

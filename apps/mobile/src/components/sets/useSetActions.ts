@@ -20,6 +20,7 @@ import {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnounce } from '@/hooks/useAnnounce';
+import { useSaveFields } from '@/hooks/useSaveFields';
 import { useAppDispatch, useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import type { BitRow } from '@/services/db/bitList';
@@ -40,6 +41,7 @@ export function useSetActions(setId: string, reveal: (entryId: string) => void) 
   const { newId } = useServices();
   const announce = useAnnounce();
   const toast = useToast();
+  const saveFields = useSaveFields('set', setId);
 
   return useMemo(() => {
     const change = (plan: Plan, arriving?: Material) => dispatch(changeSet(setId, plan, arriving));
@@ -77,8 +79,11 @@ export function useSetActions(setId: string, reveal: (entryId: string) => void) 
       rename: (name: string) => void change(() => [{ type: 'change', fields: { name } }]),
       setVenue: (venueId: string | null) =>
         void change(() => [{ type: 'change', fields: { venueId } }]),
-      setTarget: (targetSec: number) =>
-        say(change(() => [{ type: 'change', fields: { targetSec } }])),
+      setTarget(targetSec: number) {
+        say(change(() => [{ type: 'change', fields: { targetSec } }]));
+        // The target may be confirmed by its page closing, when the step above is not stored.
+        void saveFields({ targetSec });
+      },
       addBit: (row: BitRow, place?: Place) =>
         insert(
           bitEntry(newId(), row.id, row.versionId),
@@ -127,7 +132,7 @@ export function useSetActions(setId: string, reveal: (entryId: string) => void) 
         announce(t(way === 'undo' ? 'editor.undone' : 'editor.redone'));
       },
     };
-  }, [announce, dispatch, newId, reveal, setId, t, toast]);
+  }, [announce, dispatch, newId, reveal, saveFields, setId, t, toast]);
 }
 
 export type SetActions = ReturnType<typeof useSetActions>;

@@ -5,7 +5,7 @@ import { GROWS_WITH_TEXT } from '@/components/editor/growsWithText';
 import { Field } from '@/components/ui/Field';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
-import { openNotesDraft, type NotesOwner } from '@/services/drafts/notesDraft';
+import { openNotesDraft, type NotesOwner } from '@/services/drafts/recordDrafts';
 
 /** Counted from the first unsaved key, so steady typing cannot put a save off. */
 const SAVE_DELAY_MS = 600;

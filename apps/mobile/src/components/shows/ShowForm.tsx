@@ -1,4 +1,3 @@
-import type { Show } from '@notebook/domain/records/show';
 import { hasRatedSetBits } from '@notebook/domain/shows/log';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import { RecordingList } from '@/components/recordings/RecordingList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useSaveFields } from '@/hooks/useSaveFields';
 import { useServices } from '@/hooks/useServices';
 import { useUndoable } from '@/hooks/useUndoable';
 import { changeSetOfShow } from '@/services/shows/editShow';
@@ -40,7 +40,7 @@ export function ShowForm({ show, venueName, isNew }: ShowFormProps) {
   const undoable = useUndoable();
   const [sheet, setSheet] = useState<'venue' | 'set' | 'bits' | null>(null);
   const close = () => setSheet(null);
-  const change = (fields: Partial<Show>) => write((tx) => tx.patch('show', [show.id], fields));
+  const change = useSaveFields('show', show.id);
 
   async function chooseSet(setId: string | null) {
     if (setId === show.setId) return;

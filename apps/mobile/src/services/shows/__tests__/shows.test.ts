@@ -1,7 +1,7 @@
 import { bitEntry } from '@notebook/domain/sets/arrange';
 import { readShowRows } from '@/services/db/showRows';
 import { destroyFromTrash, readTrashKeys } from '@/services/db/trash';
-import { openNotesDraft } from '@/services/drafts/notesDraft';
+import { openNotesDraft, saveFields } from '@/services/drafts/recordDrafts';
 import { createBit } from '@/services/material/createBit';
 import { createSet } from '@/services/sets/writeSet';
 import { testDevice } from '@/test-utils/testDevice';
@@ -83,4 +83,14 @@ test('notes outlive a failed save, and keys typed during a save are saved next',
   await saving;
   expect(await draft.save()).toBe('Warm');
   expect((await stored(device)).notes).toBe('Warm');
+});
+
+test('fields confirmed by a closing page are saved at the next launch', async () => {
+  const device = await deviceWithShow();
+  const closing = { ...device, notebook: { write: () => new Promise(() => {}) } };
+  void saveFields(closing, 'show', SHOW.id, { stageSec: 420 });
+  void saveFields(closing, 'show', SHOW.id, { date: '2027-02-01' });
+  const next = await device.relaunch();
+  expect(await stored(next)).toMatchObject({ stageSec: 420, date: '2027-02-01' });
+  expect(next.drafts.keys()).toEqual([]);
 });
