@@ -23,7 +23,6 @@ import { PerformedRow } from './PerformedRow';
 import { RecordPage } from './RecordPage';
 import { SetChoiceSheet } from './SetChoiceSheet';
 import { dayText, joined, showName } from './showText';
-import { useWrite } from './useWrite';
 import { VenuePicker } from './VenuePicker';
 
 interface ShowFormProps extends OpenShow {
@@ -35,7 +34,6 @@ export function ShowForm({ show, venueName, isNew }: ShowFormProps) {
   const { t } = useTranslation(['shows', 'common']);
   const navigation = useNavigation();
   const { notebook } = useServices();
-  const write = useWrite();
   const confirm = useConfirm();
   const undoable = useUndoable();
   const [sheet, setSheet] = useState<'venue' | 'set' | 'bits' | null>(null);
