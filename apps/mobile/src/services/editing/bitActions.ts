@@ -1,10 +1,12 @@
 import { wouldBeCircular } from '@notebook/domain/callbacks/circular';
-import type { SetEntry } from '@notebook/domain/records/setList';
 import { shownVersion } from '@notebook/domain/versions/shownVersion';
 import { isBlank } from '@notebook/domain/writing/writing';
 import type { Transaction } from '../db/transaction';
 
-/** Moves a version to Trash, unless it is the last. Sets that used it get the active one. */
+/**
+ * Moves a version to Trash, unless it is the last. Its sets go on naming it: they warn that the
+ * active one stands in, and get it back when it is restored.
+ */
 export async function deleteVersion(tx: Transaction, versionId: string): Promise<void> {
   const version = await tx.get('version', versionId);
   const bit = version && (await tx.get('bit', version.bitId));
@@ -12,13 +14,6 @@ export async function deleteVersion(tx: Transaction, versionId: string): Promise
   const others = (await tx.referring('version', [bit.id])).filter(({ id }) => id !== versionId);
   const active = shownVersion(bit, others);
   if (!active) return;
-  const repoint = (entry: SetEntry) =>
-    entry.type === 'bit' && entry.versionId === versionId
-      ? { ...entry, versionId: active.id }
-      : entry;
-  for (const set of await tx.referring('set', [versionId], { withDeleted: true })) {
-    tx.put('set', { ...set, entries: set.entries.map(repoint), bench: set.bench.map(repoint) });
-  }
   tx.put('version', { ...version, deleted: true });
   tx.put('bit', { ...bit, activeVersionId: active.id });
 }

@@ -1,5 +1,8 @@
+import { bitEntry } from '@notebook/domain/sets/arrange';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createBit } from '@/services/material/createBit';
+import { readResolvedSet } from '@/services/sets/readSet';
+import { createSet } from '@/services/sets/writeSet';
 import { bodyPage, expectBody, writeBody } from '@/test-utils/bodyPage';
 import { renderApp } from '@/test-utils/renderApp';
 import { testDevice } from '@/test-utils/testDevice';
@@ -44,25 +47,21 @@ test('deleting a version names the set that uses it, and Undo puts it back there
   const device = await deviceWithBit({}, (tx) => {
     const version = { bitId: 'bit', body: 'B', formats: [], spans: [], targetSec: null };
     tx.put('version', { ...version, id: 'b', name: 'Clean', createdAt: tx.now + 1 });
-    tx.put('set', {
-      ...{ id: 'set', name: 'Friday five', targetSec: 300, createdAt: 1, updatedAt: 1 },
-      ...{ bench: [], openerEntryId: null, closerEntryId: null },
-      entries: [{ type: 'bit', id: 'entry', bitId: 'bit', versionId: 'a' }],
-    });
+    createSet(tx, { id: 'set', name: 'Friday five', entries: [bitEntry('entry', 'bit', 'a')] });
   });
-  const pinned = async () =>
-    (await device.notebook.read((db) => db.get('set', 'set'))).entries[0].versionId;
+  const entry = async () =>
+    (await device.notebook.read((db) => readResolvedSet(db, 'set'))).entries[0];
   await renderApp({ device, url: '/bits/bit' });
   await press('version-menu');
   await press('version-delete');
   await screen.findByText('It is in the set Friday five, which will use version Clean instead.');
   await press('confirm-accept');
   await screen.findByRole('tab', { name: 'Version Clean, active' });
-  expect(await pinned()).toBe('b');
+  expect(await entry()).toMatchObject({ versionId: 'a', version: { id: 'b' }, versionGone: true });
 
   fireEvent.press(await screen.findByText('Undo'));
   await screen.findByRole('tab', { name: 'Version A, active' });
-  expect(await pinned()).toBe('a');
+  expect(await entry()).toMatchObject({ version: { id: 'a' }, versionGone: false });
 });
 
 test('the bit, each version and each alternate show their own stars', async () => {
