@@ -129,7 +129,8 @@ test(
     await paste(page, {
       'text/html':
         '<h1 style="color:red">One <b>bold</b></h1><script>throw 1</script><img src="http://example.invalid/a.png">' +
-        '<div><i>two</i><br>\n<a href="/x">three</a><br></div><div><br></div><ul><li><u>four</u></li></ul>',
+        '<div><i>two</i><br>\n<a href="/x">three</a><br></div><div><br></div>' +
+        '<table><tr><td>in</td><td>cells</td></tr></table><ul><li><u>four</u></li></ul>',
     });
     await page.keyboard.press('Enter');
     await byId(page, 'format-underline').click();
@@ -142,7 +143,7 @@ test(
 
     await page.reload();
     await expect(lines(page)).toHaveText([
-      ...['One bold', 'two', 'three', '', 'four', 'five', '', '<script>f**k** loud'],
+      ...['One bold', 'two', 'three', '', 'in cells', 'four', 'five', '', '<script>f**k** loud'],
     ]);
     await expect(body(page).locator('strong')).toHaveText(['bold', 'loud']);
     await expect(body(page).locator('em')).toHaveText(['two']);

@@ -8,6 +8,8 @@ import { GAP, PHRASE } from './schema';
 const LINE_BREAK = /\r\n|[\n\r\v\u2028\u2029]/;
 /** Carries a `<br>` through HTML parsing, which would turn a newline into a space. */
 const LINE_SEPARATOR = '\u2028';
+/** Between two cells of a table's row, whose words would otherwise run together. */
+const CELL_END = /<\/t[dh]>\s*<t[dh]\b/gi;
 
 /** Open at both ends, so that the first and last lines join the text around them. */
 const sliceOfLines = (schema: Schema, lines: Node[][]) =>
@@ -77,7 +79,8 @@ export const pastePlugin = (onTooLong: () => void) =>
           return true;
         },
       },
-      transformPastedHTML: (html) => html.replace(/<br\b[^<>]*>[ \t\r\n]*/gi, LINE_SEPARATOR),
+      transformPastedHTML: (html) =>
+        html.replace(/<br\b[^<>]*>[ \t\r\n]*/gi, LINE_SEPARATOR).replace(CELL_END, ' $&'),
       // The library's own parser drops blank lines, and a comic's blank line is a pause.
       clipboardTextParser: (text, $at, _plain, view) =>
         linesSlice(view.state.schema, text, $at.marks()),
