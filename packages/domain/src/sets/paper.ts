@@ -1,8 +1,7 @@
-import type { TextStyle, Writing } from '../records/version';
 import { openingLine } from '../text/openingLine';
-import { STAGE_DIRECTION } from '../text/words';
 import { clockText } from '../time/clockText';
 import type { Length } from '../time/length';
+import { styledRuns, type RunStyle, type StyledText } from '../writing/styledRuns';
 
 export interface PaperEntry extends Length {
   label: string;
@@ -11,7 +10,7 @@ export interface PaperEntry extends Length {
   /** Already worded: the version's name, "Opener" and the like. */
   note: string;
   /** The body holds the active alternates. Null for an entry that is not a bit. */
-  writing: Pick<Writing, 'body' | 'formats'> | null;
+  writing: StyledText | null;
 }
 
 export interface Paper {
@@ -105,33 +104,19 @@ th:last-child, td:last-child { text-align: end }`;
   );
 }
 
-const TAGS: Record<TextStyle | 'direction', string> = {
+const TAGS: Record<RunStyle, string> = {
   bold: 'b',
   italic: 'i',
   underline: 'u',
   direction: 'small',
 };
 
-function writingHtml({ body, formats }: NonNullable<PaperEntry['writing']>): string {
-  const directions = [...body.matchAll(STAGE_DIRECTION)].map(({ index, 0: text }) => ({
-    start: index,
-    end: index + text.length,
-    style: 'direction' as const,
-  }));
-  const ranges = [...formats, ...directions];
-  const cuts = [...new Set([0, ...ranges.flatMap(({ start, end }) => [start, end])])];
-  cuts.sort((a, b) => a - b);
-  return cuts
-    .map((cut, index) =>
-      ranges
-        .filter(({ start, end }) => start <= cut && cut < end)
-        .reduce(
-          (html, { style }) => `<${TAGS[style]}>${html}</${TAGS[style]}>`,
-          escaped(body.slice(cut, cuts[index + 1])),
-        ),
+const writingHtml = (writing: StyledText) =>
+  styledRuns(writing)
+    .map(({ text, styles }) =>
+      styles.reduce((html, style) => `<${TAGS[style]}>${html}</${TAGS[style]}>`, escaped(text)),
     )
     .join('');
-}
 
 /** Every word of the set, each entry in its own version. */
 export function scriptPage(paper: Paper): string {

@@ -39,7 +39,9 @@ export function PushedHeader({ title, onBack, children }: PushedHeaderProps) {
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.end, !children && styles.vacant]}>{children}</View>
+      <View style={[styles.side, styles.end, !children && styles.vacant, !title && styles.wraps]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -56,5 +58,7 @@ const styles = StyleSheet.create({
   end: { justifyContent: 'flex-end' },
   // As wide as Back, which keeps the title in the middle.
   vacant: { flexBasis: TARGET_PT },
+  // With no title to give way, worded buttons at a large text size take a second line.
+  wraps: { flexShrink: 1, flexWrap: 'wrap' },
   title: { flexShrink: 1 },
 });

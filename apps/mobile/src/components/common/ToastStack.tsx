@@ -89,7 +89,8 @@ const makeStyles = ({ colors }: Theme) =>
       gap: SPACE.sm,
       pointerEvents: 'box-none',
     },
-    overDetail: { start: '45%', end: '12%' },
+    // Over the last column's heading, which leaves a set's Undo and a bit's menu in reach.
+    overDetail: { start: '45%', alignItems: 'flex-end' },
     card: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Press } from '@/components/ui/Press';
-import { SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
+import { CORNER, SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
 import { GROWS_WITH_TEXT } from './growsWithText';
 
 interface AlternateRowProps {
@@ -90,7 +90,13 @@ export function AlternateRow({ alternate, number, isActive, ...row }: AlternateR
 const makeStyles = ({ accent, type }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-start', marginHorizontal: -SPACE.sm },
-    radio: { width: TARGET_PT, height: 48, alignItems: 'center', justifyContent: 'center' },
+    radio: {
+      width: TARGET_PT,
+      height: 48,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: CORNER.field,
+    },
     wording: { flex: 1, gap: SPACE.xs },
     input: { fontFamily: type.reading.fontFamily, fontSize: 17, lineHeight: 22, minHeight: 46 },
     activeBox: { backgroundColor: accent.highlight, borderColor: accent.line },

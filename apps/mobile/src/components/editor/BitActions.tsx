@@ -27,8 +27,8 @@ export function BitButtons({ session, onAddToSet, onMenu }: BitButtonsProps) {
     navigation.navigate('Practice', { bitId: session.bitId, versionId });
   return (
     <>
-      <IconButton
-        icon="stopwatch-outline"
+      <Button
+        variant="quiet"
         label={t('stage:practice.title')}
         testID="bit-practice"
         onPress={() => withShown(session, practise)}

@@ -2,7 +2,7 @@ import { countSpokenWords } from '@notebook/domain/text/words';
 import { clockText } from '@notebook/domain/time/clockText';
 import { lengthOf } from '@notebook/domain/time/length';
 import { compareTexts, type ComparedPart } from '@notebook/domain/versions/compare';
-import { useMemo, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { Sheet } from '@/components/common/Sheet';
@@ -73,10 +73,15 @@ export function CompareSheet({ session, bit, onClose }: CompareSheetProps) {
         {parts.map(({ change, text: words }, index) => {
           if (change === hidden) return null;
           if (change === 'same') return words;
+          // In one column, new words would otherwise run on from those that they replace.
+          const gap = !hidden && parts[index - 1]?.change === 'removed' ? ' ' : '';
           return (
-            <Text key={index} testID={`compare-${change}`} style={styles[change]}>
-              {words}
-            </Text>
+            <Fragment key={index}>
+              {gap}
+              <Text testID={`compare-${change}`} style={styles[change]}>
+                {words}
+              </Text>
+            </Fragment>
           );
         })}
       </AppText>

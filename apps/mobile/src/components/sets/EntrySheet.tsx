@@ -10,6 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/common/Sheet';
+import { StyledWords } from '@/components/common/StyledWords';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -164,7 +165,7 @@ function Words({ entry, onSwitch }: { entry: ResolvedBit; onSwitch: (versionId: 
       {!!error && <Notice tone="bad" message={failureCause(error)} />}
       <View style={styles.words} tabIndex={0}>
         <AppText variant="reading" selectable testID="entry-words">
-          {writing && (writing.body || t('entry.noWords'))}
+          {writing && (writing.body ? <StyledWords writing={writing} /> : t('entry.noWords'))}
         </AppText>
       </View>
     </>
