@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { compileEditorsEarly } from './eagerScreens.mjs';
 import { startWorkerEarly } from './earlyWorker.mjs';
 import { fingerprint } from './fingerprint.mjs';
 import { APP, CACHE, ROOT, SITE } from './project.mjs';
@@ -17,6 +18,7 @@ export async function buildSite() {
   rmSync(BUILT_FROM, { force: true });
   if (!(await run('npx expo export --platform web', { cwd: APP }))) return false;
   startWorkerEarly(SITE);
+  compileEditorsEarly(SITE);
   await writeServiceWorker(SITE);
 
   mkdirSync(CACHE, { recursive: true });

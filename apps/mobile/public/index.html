@@ -32,6 +32,11 @@
       #root {
         display: flex;
       }
+      /* See components/ui/flat.ts. */
+      #root [data-flat] * {
+        position: static;
+        z-index: auto;
+      }
     </style>
     <style media="(prefers-color-scheme: dark)">
       html {

@@ -59,7 +59,7 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
   const { caret, run, wiring } = useBodyPage(!session.exists());
   const isKeyboardUp = useIsKeyboardUp();
   // Above a phone's keyboard there is room for the words or for the rest, not for both.
-  const onlyWords = !wide && isKeyboardUp && !!caret?.focused;
+  const onlyWords = !wide && isKeyboardUp && caret.focused;
 
   // The words are what was asked for, so they are drawn before the details beside them.
   const detailsDue = useDeferredValue(true, false);

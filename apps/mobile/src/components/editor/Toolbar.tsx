@@ -9,7 +9,7 @@ import { CORNER, FONTS, SPACE, TARGET_PT, useStyles, type Theme } from '@/theme'
 import type { CaretState, PageCommand } from './page/protocol';
 
 interface ToolbarProps {
-  caret: CaretState | undefined;
+  caret: CaretState;
   run: (command: PageCommand) => void;
   onAlternates: () => void;
 }
@@ -34,16 +34,16 @@ export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
         <Press
           key={style}
           role="checkbox"
-          aria-checked={!!caret?.[style]}
+          aria-checked={caret[style]}
           aria-label={t(`toolbar.${style}`)}
           testID={`format-${style}`}
           onPress={() => run({ name: 'toggle', style })}
           outerStyle={styles.target}
-          style={[styles.key, caret?.[style] && styles.keyOn]}
+          style={[styles.key, caret[style] && styles.keyOn]}
         >
           <AppText
             aria-hidden
-            tone={caret?.[style] ? 'onAccent' : 'main'}
+            tone={caret[style] ? 'onAccent' : 'main'}
             maxFontSizeMultiplier={1.4}
             style={[styles.letter, styles[style]]}
           >
@@ -53,7 +53,7 @@ export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
       ))}
       <Chip
         label={t('alternates.title')}
-        count={caret?.alternates || undefined}
+        count={caret.alternates || undefined}
         testID="alternates-open"
         onPress={onAlternates}
         outerStyle={styles.alternates}
@@ -62,7 +62,7 @@ export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
         icon="arrow-undo-outline"
         label={t('toolbar.undo')}
         testID="body-undo"
-        disabled={!caret?.canUndo}
+        disabled={!caret.canUndo}
         onPress={() => run({ name: 'undo' })}
         outerStyle={styles.atEnd}
       />
@@ -70,7 +70,7 @@ export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
         icon="arrow-redo-outline"
         label={t('toolbar.redo')}
         testID="body-redo"
-        disabled={!caret?.canRedo}
+        disabled={!caret.canRedo}
         onPress={() => run({ name: 'redo' })}
       />
     </View>

@@ -1,16 +1,18 @@
 import type { Label } from '@notebook/domain/records/label';
 import { clockText } from '@notebook/domain/time/clockText';
 import { createContext, useContext, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TrackRecordText } from '@/components/common/TrackRecordText';
 import { AppText } from '@/components/ui/AppText';
 import { ReadingRow } from '@/components/ui/ReadingRow';
 import { Tag } from '@/components/ui/Tag';
+import { i18n } from '@/i18n';
 import { dateText } from '@/i18n/dates';
 import type { BitRow } from '@/services/db/bitList';
 import { SPACE } from '@/theme';
 import { MarkedText } from './MarkedText';
+
+const t = i18n.getFixedT(null, ['library', 'common']);
 
 const SHOWN_LABELS_MAX = 3;
 
@@ -23,7 +25,6 @@ interface BitListRowProps extends ComponentProps<typeof ReadingRow> {
 
 /** A bit in a BitBrowser. `children` join its line of figures and labels. */
 export function BitListRow({ row, children, ...rest }: BitListRowProps) {
-  const { t } = useTranslation(['library', 'common']);
   const labelsById = useContext(LabelsContext);
   const labels = row.labelIds.flatMap((id) => labelsById.get(id) ?? []);
   const { hit } = row;
@@ -55,7 +56,7 @@ export function BitListRow({ row, children, ...rest }: BitListRowProps) {
       <View style={styles.facts}>
         {hit && hit.place.kind !== 'title' && hit.place.kind !== 'body' && (
           <AppText variant="tag" tone="accent">
-            {t(`place.${hit.place.kind}`, { versionName: '', ...hit.place })}
+            {`${t(`place.${hit.place.kind}`, { versionName: '', ...hit.place })} ·`}
           </AppText>
         )}
         <AppText variant="figures" tone="quiet">

@@ -7,7 +7,7 @@ export interface LibraryKeys {
   /** Given while bits are being selected. */
   stopSelecting?: () => void;
   /** Moving to a row also opens it, as when a bit is open beside the list. */
-  opensRows: boolean;
+  opensRows(): boolean;
 }
 
 const PLAIN_KEYS: Record<string, KeyAction> = {

@@ -42,7 +42,7 @@ export const useLibraryKeys: typeof native.useLibraryKeys = (keys) => {
       );
       row?.focus({ preventScroll: true });
       row?.scrollIntoView({ block: 'nearest' });
-      if (keys.opensRows) row?.click();
+      if (keys.opensRows()) row?.click();
     } else if (action === 'leave') {
       if (typing) target.blur();
       else keys.stopSelecting?.();

@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -37,8 +37,6 @@ export function LibraryScreen() {
   const selectedIds = useMemo(() => selected && [...selected], [selected]);
   const transcriptHits = useTranscriptHits(filter);
   const openBitId = useOpenDetail('bitId');
-  // `openBitId` lags on purpose, and a key can come straight after a bit opens.
-  const isBitOpen = useNavigationState((state) => state.routes[1]?.name === 'Bit');
 
   const newBit = useCallback(
     () => navigation.navigate('Bit', { bitId: newId(), isNew: true }),
@@ -51,7 +49,8 @@ export function LibraryScreen() {
     help: showKeys,
     search: () => browser.current?.focusSearch(),
     stopSelecting: selected ? stop : undefined,
-    opensRows: isBitOpen && !selected,
+    // Not `openBitId`, which lags on purpose: a key can come straight after a bit opens.
+    opensRows: () => navigation.getState()?.routes[1]?.name === 'Bit' && !selected,
   });
 
   const newestFirst =

@@ -15,7 +15,7 @@ export function EntryFacts({ entry }: { entry: AnyEntry }) {
       <AppText variant="tag" tone="second" numberOfLines={1} style={styles.figures}>
         {[lengthText(entry), versionText(entry)].filter(Boolean).join(' · ')}
       </AppText>
-      {isBit(entry) && <TrackRecordText record={entry.bit.record} hideEmpty />}
+      {isBit(entry) && <TrackRecordText record={entry.bit.record} />}
       {isBit(entry) && <DoneThereTag bitId={entry.bitId} />}
       {notesOf(entry).map((note) => (
         <Tag key={note.label} {...note} />

@@ -4,6 +4,7 @@ import { createContext, memo, useContext, type KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '@/components/ui/AppText';
+import { FLAT } from '@/components/ui/flat';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
 import { i18n } from '@/i18n';
@@ -71,6 +72,7 @@ function Row({ entry, host, benched, timeRunsOut, shift, lit }: EntryRowProps) {
         onSwipedAway={commands.remove}
       >
         <View
+          {...FLAT}
           testID={benched ? 'bench-entry' : 'set-entry'}
           style={[styles.row, timeRunsOut && styles.late, lit && styles.lit]}
         >

@@ -13,6 +13,8 @@ import { pressKeys } from './pressKeys';
 
 const LIP_PT = 4;
 const DROP_PT = 3;
+/** Over half the height of anything that can be pressed. */
+const WASH_PT = 400;
 
 export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -54,8 +56,13 @@ export function Press({
       {({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => (
         <>
           {lip !== undefined && <View style={[styles.lip, corner, { backgroundColor: lip }]} />}
-          <View style={[style, pressed && (lip === undefined ? styles.dimmed : styles.dropped)]}>
-            {(hovered || pressed) && <View style={[styles.wash, corner]} />}
+          <View
+            style={[
+              style,
+              (hovered || pressed) && styles.washed,
+              pressed && (lip === undefined ? styles.dimmed : styles.dropped),
+            ]}
+          >
             {children}
           </View>
         </>
@@ -70,5 +77,6 @@ const makeStyles = ({ colors }: Theme) =>
     lip: { ...StyleSheet.absoluteFill, top: LIP_PT },
     dropped: { transform: [{ translateY: DROP_PT }] },
     dimmed: { opacity: 0.8 },
-    wash: { ...StyleSheet.absoluteFill, backgroundColor: colors.hover, pointerEvents: 'none' },
+    // A shadow, since a view laid over the surface would make its whole list lay out again.
+    washed: { boxShadow: `inset 0 0 0 ${WASH_PT}px ${colors.hover}` },
   });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
+import { FLAT } from './flat';
 import { Press, type PressProps } from './Press';
 
 interface ReadingRowProps extends Omit<PressProps, 'lip' | 'style' | 'outerStyle'> {
@@ -26,7 +27,7 @@ export function ReadingRow({ leading, trailing, selected, children, ...rest }: R
   return (
     <View style={[styles.row, selected && styles.selected]}>
       {rest.onPress ? (
-        <Press {...rest} outerStyle={styles.grow} style={surface}>
+        <Press {...FLAT} {...rest} outerStyle={styles.grow} style={surface}>
           {content}
         </Press>
       ) : (

@@ -21,7 +21,10 @@ export const matchExpression = (terms: Term[]) =>
   terms.map(({ words, open }) => `"${words.join(' ')}"${open ? '*' : ''}`).join(' ') || '""';
 
 /** `FROM … WHERE …` for the bits that pass a filter, with their figures as `b`. */
-export function matchingBits({ query, labelIds, status, sort }: BitFilter) {
+export function matchingBits(
+  { query, labelIds, status, sort }: BitFilter,
+  index: 'bit_search' | 'bit_title_search' = 'bit_search',
+) {
   const conditions = ['TRUE'];
   const params: SqlValue[] = [];
   const need = (condition: string, value: SqlValue) => {
@@ -29,7 +32,7 @@ export function matchingBits({ query, labelIds, status, sort }: BitFilter) {
     params.push(value);
   };
   const searching = isSearch(query);
-  if (searching) need('bit_search MATCH ?', matchExpression(parseQuery(query)));
+  if (searching) need(`${index} MATCH ?`, matchExpression(parseQuery(query)));
   if (status) need('b.status = ?', status);
   for (const id of labelIds) {
     // The plus keeps SQLite from running the search once for each labelled bit.
@@ -40,7 +43,7 @@ export function matchingBits({ query, labelIds, status, sort }: BitFilter) {
   }
   const figures = sort === 'title' ? 'bit_rows' : 'bit_figures';
   const tables = searching
-    ? `bit_search CROSS JOIN ${figures} b ON b.n = bit_search.rowid`
+    ? `${index} CROSS JOIN ${figures} b ON b.n = ${index}.rowid`
     : `${figures} b`;
   return { from: `FROM ${tables} WHERE ${conditions.join(' AND ')}`, params };
 }

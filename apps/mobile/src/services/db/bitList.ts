@@ -5,7 +5,7 @@ import { locateHit, type Hit } from '@notebook/domain/search/hit';
 import { isSearch, parseQuery } from '@notebook/domain/search/query';
 import { sourcesOf } from '@notebook/domain/search/sources';
 import { matchingBits, type BitFilter } from './bitFilter';
-import { readOrder, type Stretch, type Totals } from './bitOrder';
+import { orderQuery, type Stretch } from './bitOrder';
 import { JSON_LIST } from './driver';
 import type { Reader } from './reader';
 
@@ -29,6 +29,11 @@ export interface BitRow {
   hit: (Hit & { query: string }) | null;
 }
 
+interface Totals {
+  count: number;
+  totalSeconds: number;
+}
+
 /** A stretch of the list, with the count and total time of the whole list. */
 export interface BitPage extends Totals {
   filter: BitFilter;
@@ -36,61 +41,65 @@ export interface BitPage extends Totals {
   rows: BitRow[];
 }
 
-const IN_GIVEN_ORDER =
-  'FROM json_each(?) wanted CROSS JOIN bit_rows b ON b.n = wanted.value ORDER BY wanted.key';
-
 // One JSON value crosses from the database far faster than a dozen columns a row.
-const ROW = `json_object(
+const ROW_FIELDS = `
   'id', b.id, 'versionId', version_id, 'title', title, 'preview', preview, 'status', status,
   'labelIds', json(label_ids), 'seconds', seconds,
   'estimated', json(iif(target_sec IS NULL, 'true', 'false')),
   'record', json_object('count', rating_count, 'mean', rating_mean),
-  'updatedAt', updated_at, 'hit', NULL
-) AS row`;
+  'updatedAt', updated_at, 'hit', NULL`;
 
-async function readRows(db: Reader, numbers: number[]): Promise<BitRow[]> {
-  const rows = await db.sql<{ row: string }>(`SELECT ${ROW} ${IN_GIVEN_ORDER}`, [
-    JSON.stringify(numbers),
-  ]);
-  return rows.map(({ row }) => JSON.parse(row) as BitRow);
+const TEXTS = `json_array(
+  json((SELECT data FROM records WHERE n = b.n)),
+  json((SELECT json_group_array(json(data)) FROM records WHERE NOT deleted
+    AND n IN (SELECT n FROM refs WHERE kind = 'version' AND target = b.id))),
+  json((SELECT json_group_array(data ->> 'name') FROM records WHERE kind = 'label' AND NOT deleted
+    AND id IN (SELECT value FROM json_each(b.label_ids))))
+)`;
+
+/** The totals and one value for each row, in one trip, since each trip can wait behind a frame. */
+async function readStretch<Row>(db: Reader, stretch: Stretch, value: string) {
+  const order = orderQuery(stretch);
+  const [found] = await db.sql<Totals & { list: string }>(
+    `WITH listed AS MATERIALIZED (${order.sql})
+     SELECT count, totalSeconds, (
+       SELECT json_group_array(${value} ORDER BY wanted.key)
+       FROM json_each(numbers) wanted CROSS JOIN bit_rows b ON b.n = wanted.value
+     ) AS list FROM listed`,
+    order.params,
+  );
+  const { list, ...totals } = found!;
+  return { ...totals, rows: JSON.parse(list) as Row[] };
 }
 
-/** The rows and their texts come in one trip, since each trip can wait behind a frame. */
-async function readHits(db: Reader, numbers: number[], query: string): Promise<BitRow[]> {
-  const found = await db.sql<Record<'row' | 'bit' | 'versions' | 'labelNames', string>>(
-    `SELECT ${ROW},
-       (SELECT data FROM records WHERE n = b.n) AS bit,
-       (SELECT json_group_array(json(data)) FROM records WHERE NOT deleted
-          AND n IN (SELECT n FROM refs WHERE kind = 'version' AND target = b.id)) AS versions,
-       (SELECT json_group_array(data ->> 'name') FROM records WHERE kind = 'label' AND NOT deleted
-          AND id IN (SELECT value FROM json_each(b.label_ids))) AS labelNames
-     ${IN_GIVEN_ORDER}`,
-    [JSON.stringify(numbers)],
+async function readHits(db: Reader, stretch: Stretch) {
+  type Found = BitRow & { texts: Parameters<typeof sourcesOf> };
+  const page = await readStretch<Found>(
+    db,
+    stretch,
+    `json_object(${ROW_FIELDS}, 'texts', ${TEXTS})`,
   );
+  const { query } = stretch.filter;
   const terms = parseQuery(query);
-  return found.map(({ bit, versions, labelNames, ...columns }) => {
-    const row = JSON.parse(columns.row) as BitRow;
-    const sources = sourcesOf(JSON.parse(bit), JSON.parse(versions), JSON.parse(labelNames));
-    const hit = locateHit(row.title, sources, terms);
+  const rows = page.rows.map(({ texts, ...row }): BitRow => {
+    const hit = locateHit(row.title, sourcesOf(...texts), terms);
     return { ...row, hit: hit && { ...hit, query } };
   });
+  return { ...page, rows };
 }
 
 export async function readBitPage(db: Reader, stretch: Stretch): Promise<BitPage> {
   const { filter, offset } = stretch;
-  const { numbers, ...totals } = await readOrder(db, stretch);
-  const { query } = filter;
-  const rows = await (isSearch(query) ? readHits(db, numbers, query) : readRows(db, numbers));
-  return { ...totals, filter, offset, rows };
+  const page = await (isSearch(filter.query)
+    ? readHits(db, stretch)
+    : readStretch<BitRow>(db, stretch, `json_object(${ROW_FIELDS})`));
+  return { ...page, filter, offset };
 }
 
 /** Every bit that passes the filter, in the list's order. */
 export async function readMatchingIds(db: Reader, filter: BitFilter): Promise<string[]> {
-  const { numbers } = await readOrder(db, { filter, offset: 0, limit: Number.MAX_SAFE_INTEGER });
-  const rows = await db.sql<{ id: string }>(`SELECT b.id ${IN_GIVEN_ORDER}`, [
-    JSON.stringify(numbers),
-  ]);
-  return rows.map(({ id }) => id);
+  const whole = { filter, offset: 0, limit: Number.MAX_SAFE_INTEGER };
+  return (await readStretch<string>(db, whole, 'b.id')).rows;
 }
 
 export interface FitCandidate {

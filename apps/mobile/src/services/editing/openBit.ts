@@ -29,8 +29,11 @@ export const unstoredBit = (bitId: string, versionId: string, now: number) =>
   openBitOf(blankBit(bitId, versionId, now), false, [blankVersion(versionId, bitId, now)]);
 
 export async function readOpenBit(db: Reader, bitId: string): Promise<OpenBit | undefined> {
-  const bit = await db.get('bit', bitId);
-  return bit && openBitOf(bit, bit.deleted, await db.referring('version', [bitId]));
+  const [bit, versions] = await Promise.all([
+    db.get('bit', bitId),
+    db.referring('version', [bitId]),
+  ]);
+  return bit && openBitOf(bit, bit.deleted, versions);
 }
 
 /** The stored bit as it will be once the edit is saved. */

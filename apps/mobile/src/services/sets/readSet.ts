@@ -36,8 +36,7 @@ function factsOf(bit: SetBit, wordsPerMinute: number): BitFacts {
 }
 
 export async function readSetMaterial(db: Reader, bitIds: string[]): Promise<Material> {
-  const bits = await readSetBits(db, bitIds);
-  const wordsPerMinute = await readPace(db);
+  const [bits, wordsPerMinute] = await Promise.all([readSetBits(db, bitIds), readPace(db)]);
   return Object.fromEntries(bits.map((bit) => [bit.id, factsOf(bit, wordsPerMinute)]));
 }
 

@@ -182,6 +182,13 @@ it.each([3, SCORED_MAX_BITS + 1])('ranks a title above %i bodies, on every page'
   expect([last.count, last.rows.map(({ id }) => id)]).toEqual([count + 1, ids.slice(-2)]);
 });
 
+it('lists no bit for the half word at which its opening line is cut', async () => {
+  const notebook = await notebookOf([`${'ha '.repeat(30)}${'z'.repeat(200)}`, 'I catch some zzz']);
+  const [{ title }] = (await search(notebook, 'ha')).rows;
+  const { count, rows } = await search(notebook, `"${/z+/.exec(title)[0]}"`);
+  expect([count, rows]).toEqual([0, []]);
+});
+
 it('raises no error for any input, and finds any text by itself', async () => {
   const piece = fc.oneof(
     fc.constantFrom(...'"\'*^:()-+{}\\%_ \n\0\ud83d', 'AND', 'NEAR', '妈'),

@@ -1,5 +1,5 @@
 import { NO_RATINGS, trackRecords } from '@notebook/domain/ratings/trackRecord';
-import { searchWords } from '@notebook/domain/search/fold';
+import { APOSTROPHES, searchWords } from '@notebook/domain/search/fold';
 import { searchDocument } from '@notebook/domain/search/sources';
 import { displayTitle, shorten } from '@notebook/domain/text/openingLine';
 import { countSpokenWords } from '@notebook/domain/text/words';
@@ -17,6 +17,8 @@ const PREVIEW_MAX_CHARS = 160;
 const BITS_PER_STEP = 500;
 /** What FTS5 gathers before it writes. At its default, a bulk write goes mostly into merging. */
 const INDEX_BUFFER_BYTES = 8_000_000;
+/** The titles' index must find nothing that the whole one does not, so it holds no half word. */
+const CUT_WORD = new RegExp(`[\\p{L}\\p{M}\\p{N}${APOSTROPHES}]*…$`, 'u');
 const COPY_FIGURES = `INSERT OR REPLACE INTO bit_figures
   SELECT n, seconds, status, rating_count, rating_mean, created_at, updated_at FROM bit_rows`;
 
@@ -87,7 +89,7 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
       bit.updatedAt,
     ]);
     documents.push([n, searchDocument(sources.map(({ text }) => text))]);
-    titles.push([n, searchDocument([title, bit.cue])]);
+    titles.push([n, searchDocument([title.replace(CUT_WORD, ''), bit.cue])]);
   }
   const stale = found.filter(({ listed }) => listed).map(({ n }) => [n]);
   return [
@@ -121,7 +123,7 @@ async function estimatesAtNewPace(db: Reader): Promise<Statement> {
 
 /** One list row and one search document for each live bit. */
 export const bitRows: Projection = {
-  revision: 2,
+  revision: 3,
   tables: {
     bit_rows: `CREATE TABLE bit_rows (
       n INTEGER PRIMARY KEY, id TEXT NOT NULL, version_id TEXT NOT NULL,
