@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +39,8 @@ export function SetsScreen() {
   const [creating, setCreating] = useState(false);
   const matching = useMemo(() => rows && setsMatching(rows, query), [rows, query]);
   const readAhead = setsApi.usePrefetch('setSource');
+  // The set that was edited last is most often tonight's.
+  setsApi.endpoints.setSource.useQuerySubscription(rows?.[0]?.id ?? skipToken);
 
   const open = useCallback(
     (setId: string) => {

@@ -1,7 +1,8 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, type Role } from 'react-native';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { DragController } from './dragController';
+import { heightProps } from './heightProps';
 
 const SLIDE_MS = 120;
 
@@ -28,12 +29,16 @@ export function Block({ id, controller, shift, role, children }: BlockProps) {
       useNativeDriver: false,
     }).start();
   }, [shift, still, translateY]);
+  const measured = useMemo(
+    () => heightProps((height) => controller.setHeight(id, height)),
+    [controller, id],
+  );
   return (
     <Animated.View
       role={role}
       // A transform on each of a hundred rows slows every repaint, so it is there only in a drag.
       style={shift !== undefined && { transform: [{ translateY }] }}
-      onLayout={({ nativeEvent }) => controller.setHeight(id, nativeEvent.layout.height)}
+      {...measured}
     >
       {children}
     </Animated.View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -6,14 +6,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SPACE, useStyles, type Theme } from '@/theme';
 import type { Cargo, DragController } from './dragController';
-import { rowGesture } from './rowGesture';
+import { rowGesture, type Swipe } from './rowGesture';
 
 const RETURN_MS = 140;
 
 interface DraggableProps {
   controller: DragController;
   cargo: Cargo;
-  /** Given from the start, the row can also be swiped away. */
+  /** With this, the row can also be swiped away. */
   onSwipedAway?: () => void;
   children: ReactNode;
 }
@@ -27,29 +27,27 @@ export function Draggable(props: DraggableProps) {
     latest.current = props;
   });
 
-  // eslint-disable-next-line react-hooks/refs -- The gesture reads it when it fires, not now.
-  const [gesture] = useState(() =>
-    rowGesture(
-      props.controller,
-      () => latest.current.cargo,
-      props.onSwipedAway && {
-        offset,
-        onStart: () => setSwiping(true),
-        onEnd(removes) {
-          if (removes) latest.current.onSwipedAway?.();
-          const home = { toValue: 0, duration: RETURN_MS, useNativeDriver: false };
-          Animated.timing(offset, home).start(({ finished }) => finished && setSwiping(false));
-        },
+  // Making and attaching a gesture costs as much as drawing its row, so a new screen is shown first.
+  const gestureDue = useDeferredValue(true, false);
+  const { controller } = props;
+  const swipeable = props.onSwipedAway !== undefined;
+  const gesture = useMemo(() => {
+    if (!gestureDue) return Gesture.Race();
+    const swipe: Swipe = {
+      offset,
+      onStart: () => setSwiping(true),
+      onEnd(removes) {
+        if (removes) latest.current.onSwipedAway?.();
+        const home = { toValue: 0, duration: RETURN_MS, useNativeDriver: false };
+        Animated.timing(offset, home).start(({ finished }) => finished && setSwiping(false));
       },
-    ),
-  );
-
-  // Attaching a gesture costs as much as drawing its row, so a new screen is shown first.
-  const [noGesture] = useState(() => Gesture.Race());
-  const attached = useDeferredValue(gesture, noGesture);
+    };
+    // eslint-disable-next-line react-hooks/refs -- The gesture reads it when it fires, not now.
+    return rowGesture(controller, () => latest.current.cargo, swipeable ? swipe : undefined);
+  }, [controller, gestureDue, offset, swipeable]);
 
   return (
-    <GestureDetector gesture={attached} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
         {swiping && <Underlay />}
         <Animated.View style={swiping && [styles.sliding, { transform: [{ translateX: offset }] }]}>
