@@ -26,7 +26,7 @@ export const test = base.extend<Fixtures>({
 
   profile: async ({ playwright, launchOptions, baseURL, faults }, use) => {
     const folder = await mkdtemp(path.join(tmpdir(), 'notebook-profile-'));
-    const profile = new Profile(async () => {
+    const profile = new Profile(folder, async () => {
       // Playwright adds the project's own options (size, touch, address) to every new context.
       const context = await playwright.chromium.launchPersistentContext(folder, launchOptions);
       watchForFaults(context, baseURL!, faults);

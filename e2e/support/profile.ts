@@ -4,7 +4,10 @@ import type { BrowserContext, Page } from '@playwright/test';
 export class Profile {
   private context?: BrowserContext;
 
-  constructor(private readonly launch: () => Promise<BrowserContext>) {}
+  constructor(
+    readonly folder: string,
+    private readonly launch: () => Promise<BrowserContext>,
+  ) {}
 
   /** Opens the app in a new tab, starting the browser if it is not running. */
   async open(path = '/'): Promise<Page> {
