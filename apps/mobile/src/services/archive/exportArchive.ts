@@ -1,5 +1,6 @@
 import { dataClosing, dataOpening } from '@notebook/domain/archive/format';
 import { mediaOf } from '@notebook/domain/records/kinds';
+import { dayOf } from '@notebook/domain/time/day';
 import { visitEveryRecord } from '../db/everyRecord';
 import type { Append } from '../media/mediaStore';
 import type { Services } from '../services';
@@ -21,16 +22,12 @@ export interface ExportedArchive {
   absentMedia: number;
 }
 
-function localDay(date: Date): string {
-  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
-}
-
 export async function exportArchive(
   { notebook, media, now }: Pick<Services, 'notebook' | 'media' | 'now'>,
   { appVersion, packZip, onProgress }: ExportOptions,
 ): Promise<ExportedArchive> {
   const date = new Date(now());
-  const name = `comedy-set-notebook-${localDay(date)}.zip`;
+  const name = `comedy-set-notebook-${dayOf(date.getTime())}.zip`;
   const named = new Set<string>();
   const held: string[] = [];
 

@@ -1,6 +1,7 @@
 import type { Envelope } from '@notebook/domain/records/envelope';
 import { mediaOf } from '@notebook/domain/records/kinds';
 import { merge } from '@notebook/domain/sync/merge';
+import { markRestored } from '../db/restored';
 import type { Transaction } from '../db/transaction';
 import { mergeNamesakeLabels } from '../material/labels';
 import type { Services } from '../services';
@@ -65,7 +66,10 @@ export async function restoreArchive(
     inUse = await notebook.write(async (tx) => {
       const used = new Set<string>();
       const namesakes = await readNamesakes(tx);
+      // Marked a batch late, so that the next one is parsed while the database writes.
+      let stored: Envelope[] = [];
       await readRecords(zip, data, async (batch, done) => {
+        await markRestored(tx, stored);
         for (const compared of await compareRecords(tx, batch, namesakes)) {
           const { own } = compared;
           // An edit made since the question was asked is not covered by its answer.
@@ -76,8 +80,10 @@ export async function restoreArchive(
           for (const name of record?.data ? mediaOf(record.kind, record.data) : []) used.add(name);
         }
         await tx.flush();
+        stored = batch;
         progressOf(data.size)(done);
       });
+      await markRestored(tx, stored);
       await mergeNamesakeLabels(tx);
       return used;
     });

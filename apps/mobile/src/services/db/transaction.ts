@@ -19,6 +19,8 @@ export interface Transaction extends Reader {
   /** The wall clock when the write began. */
   readonly now: number;
   newId(): string;
+  /** Above every stamp that this device has seen, and below all that it gives afterwards. */
+  newStamp(): Stamp;
   /** Adds or replaces a record. One that is unchanged keeps its stamp. */
   put<K extends Kind>(kind: K, record: Draft<K>): void;
   /** Changes fields of those of the records that exist. `{ deleted: true }` moves to Trash. */
@@ -131,6 +133,11 @@ export function createTransaction(
     }),
     now,
     newId: environment.newId,
+    newStamp() {
+      const stamp = (identity.latestStamp = nextStamp(identity.latestStamp, now, identity.device));
+      heldMeta.set(LATEST_STAMP_KEY, stamp);
+      return stamp;
+    },
     flush,
     put(kind, record) {
       const data = parseFields(kind, record);

@@ -2,7 +2,9 @@ import { blankVersion } from '@notebook/domain/records/blank';
 import type { Envelope } from '@notebook/domain/records/envelope';
 import { latestStates, merge } from '@notebook/domain/sync/merge';
 import { groupBy } from '@/utils/collections';
+import { readRestoreStamps } from '../db/restored';
 import type { Transaction } from '../db/transaction';
+import { sparingRestored } from './keepRestored';
 
 const keyOf = ({ kind, id }: Envelope) => `${kind}/${id}`;
 
@@ -35,11 +37,14 @@ async function keepReachable(tx: Transaction, bitIds: string[]) {
 /** Merges records from other devices into this one's. Order and repeats do not matter. */
 export async function applyRecords(tx: Transaction, incoming: Envelope[]): Promise<void> {
   const stored = await storedStates(tx, incoming);
+  const destroyed = incoming.filter(({ data }) => data === null);
+  const restoredAt = await readRestoreStamps(tx, destroyed);
   const kept: Envelope[] = [];
   const contested: Envelope[] = [];
   for (const [key, arrived] of groupBy(incoming, keyOf)) {
     const own = stored.get(key);
-    const winner = latestStates(own ? [own, ...arrived] : arrived).reduce((best, state) => {
+    const states = own ? sparingRestored(own, arrived, restoredAt.get(key)) : arrived;
+    const winner = latestStates(states).reduce((best, state) => {
       const merged = merge(best, state);
       kept.push(...merged.kept);
       return merged.winner;

@@ -5,6 +5,7 @@ import { forgetFiles, readKnownFiles } from '../db/syncState';
 import { followLabelMerges, mergeNamesakeLabels } from '../material/labels';
 import type { Services } from '../services';
 import { pull, push } from './changeFiles';
+import { reviveRestored } from './keepRestored';
 import { syncMedia } from './mediaFiles';
 
 export interface SyncReport {
@@ -35,6 +36,7 @@ export async function syncOnce(
     .filter((file) => file.type === 'changes')
     .filter(({ name }) => !known.has(name));
   const unread = await pull(notebook, place, device, fresh);
+  await notebook.write(reviveRestored);
   if (fresh.length > unread.length) {
     await notebook.write(mergeNamesakeLabels);
     await notebook.write(followLabelMerges);
