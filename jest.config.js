@@ -38,7 +38,6 @@ function appProject(platform, testFiles) {
     cacheDirectory,
     testMatch: [`**/__tests__/**/${testFiles}`],
     testEnvironment: '<rootDir>/src/test-utils/sqliteEnvironment.js',
-    resolver: '<rootDir>/src/test-utils/resolver.js',
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/src/test-utils/libraryMocks.ts'],
     transform: {

@@ -2,9 +2,6 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
-// Only Gesture Handler asks for it, and does without. It is hundreds of files to compile.
-jest.mock('react-native-reanimated', () => ({}));
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
