@@ -27,7 +27,7 @@ export interface Piece {
   gap: string;
 }
 
-const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]|$/;
 /** Keyboards turn two or three hyphens into a dash, so a divider with one may be shorter. */
 const DIVIDER = /^(?:[-*=_~•·─━═–—―][^\S\n]*){3,}$|^[-–\s]*[—―][-–—―\s]*$|^(?:–\s*[-–]|-\s*–)$/;
 /** A digit or dot after the dot makes a decimal, a time or a countdown. */
@@ -36,6 +36,7 @@ const HEADING = /^#{1,6}\s+(?=\S)/;
 const BLANK_LINES_TO_BREAK = { never: Infinity, twoBlankLines: 2, blankLine: 1, line: 0 };
 /** Longer than any page is wide. It also keeps the pattern's work small. */
 const DIVIDER_MAX_CHARS = 1_000;
+const LINES_PER_STEP = 500;
 
 const isDivider = (line: string) => line.length <= DIVIDER_MAX_CHARS && DIVIDER.test(line);
 
@@ -49,11 +50,22 @@ function listNumberOf(line: string, nextLine = ''): string {
     : '';
 }
 
-/** Each text, such as a file or a page, starts a piece of its own. */
-export function splitTexts(texts: string[], rules = DEFAULT_RULES): Piece[] {
+function* linesOf(text: string): Generator<string, undefined> {
+  const lineEnd = new RegExp(LINE_END, 'g');
+  while (lineEnd.lastIndex < text.length) {
+    const start = lineEnd.lastIndex;
+    yield text.slice(start, lineEnd.exec(text)!.index).replaceAll('\0', '').normalize('NFC');
+  }
+}
+
+/** Each text, such as a file or a page, starts a piece of its own. Yields how much is done. */
+export function* splitInSteps(texts: string[], rules = DEFAULT_RULES): Generator<number, Piece[]> {
   const pieces: Piece[] = [];
+  const totalChars = texts.reduce((total, { length }) => total + length, 0);
+  let charsRead = 0;
+  let linesRead = 0;
   for (const text of texts) {
-    const lines = text.replaceAll('\0', '').normalize('NFC').split(LINE_END);
+    const lines = linesOf(text);
     let open: Piece | undefined;
     let blankLines = 1;
     const start = () => {
@@ -63,8 +75,11 @@ export function splitTexts(texts: string[], rules = DEFAULT_RULES): Piece[] {
       return piece;
     };
 
-    for (const [index, typed] of lines.entries()) {
-      let line = typed.trimEnd();
+    for (let nextLine = lines.next().value; nextLine !== undefined;) {
+      charsRead += nextLine.length;
+      if (++linesRead % LINES_PER_STEP === 0) yield charsRead / totalChars;
+      let line = nextLine.trimEnd();
+      nextLine = lines.next().value;
       const bare = line.trimStart();
       if (bare === '') {
         blankLines++;
@@ -78,7 +93,7 @@ export function splitTexts(texts: string[], rules = DEFAULT_RULES): Piece[] {
       }
       if (open?.body && blankLines >= BLANK_LINES_TO_BREAK[rules.spacing]) open = undefined;
 
-      const number = rules.numbers ? listNumberOf(bare, lines[index + 1]) : '';
+      const number = rules.numbers ? listNumberOf(bare, nextLine) : '';
       if (rules.headings && HEADING.test(bare)) {
         open = start();
         line = bare.replace(HEADING, '').replace(/\s#+$/, '').trimEnd();

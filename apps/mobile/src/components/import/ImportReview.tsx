@@ -18,7 +18,7 @@ import { Notice } from '@/components/ui/Notice';
 import { failureCause, useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
-import type { Material } from '@/services/importing/material';
+import type { Proposal } from '@/services/importing/proposal';
 import { saveImport } from '@/services/importing/saveImport';
 import { READING_WIDTH_PT, SPACE } from '@/theme';
 import { PagePhotos } from './PagePhotos';
@@ -29,11 +29,6 @@ import { SplitSheet } from './SplitSheet';
 import { useLongWork } from './useLongWork';
 import { useKnownPieces, useReview } from './useReview';
 import { WorkProgress } from './WorkProgress';
-
-export interface Proposal {
-  material: Material;
-  firstPieces: Piece[];
-}
 
 interface ImportReviewProps extends Proposal {
   onBack: () => void;
@@ -48,6 +43,7 @@ export function ImportReview({ material, firstPieces, onBack, onSaved }: ImportR
   const attempt = useAttempt();
   const confirm = useConfirm();
   const { share, run, cancel } = useLongWork();
+  const resplitting = useLongWork();
   const { pieces, rules, edits, splitAgain, isEdited } = useReview(material.texts, firstPieces);
   const { known, error } = useKnownPieces(pieces);
   const [labelNames, setLabelNames] = useState<string[]>([]);
@@ -64,7 +60,8 @@ export function ImportReview({ material, firstPieces, onBack, onSaved }: ImportR
       message: t('rules.resetMessage'),
       confirmLabel: t('rules.reset'),
     };
-    if (!isEdited || (await confirm(question))) splitAgain(next);
+    if (isEdited && !(await confirm(question))) return;
+    await resplitting.run((progress) => splitAgain(next, progress));
   }
 
   async function save() {
@@ -170,8 +167,13 @@ export function ImportReview({ material, firstPieces, onBack, onSaved }: ImportR
         <RulesSheet
           rules={rules}
           count={count}
+          share={resplitting.share}
           onChange={changeRules}
-          onClose={() => setSheet(null)}
+          onCancel={resplitting.cancel}
+          onClose={() => {
+            resplitting.cancel();
+            setSheet(null);
+          }}
         />
       )}
       <Sheet open={sheet === 'label'} title={t('review.label')} onClose={() => setSheet(null)}>

@@ -11,9 +11,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { ImportProblem, type Progress } from '@/services/importing/importProblem';
-import { pastedMaterial, readFiles, type Material } from '@/services/importing/material';
+import { ImportProblem } from '@/services/importing/importProblem';
+import { pastedMaterial, readFiles } from '@/services/importing/material';
 import { pickPhotos, readPhotos, type PhotoSource } from '@/services/importing/photos';
+import { propose, type Proposal, type ReadMaterial } from '@/services/importing/proposal';
 import { SPACE } from '@/theme';
 import { ImportHistory } from './ImportHistory';
 import { PagePhotos } from './PagePhotos';
@@ -25,8 +26,7 @@ import { WorkProgress } from './WorkProgress';
 interface ImportSourcesProps {
   typed: string;
   onType: (text: string) => void;
-  /** Throws when there is nothing in it to review. */
-  onRead: (material: Material) => void;
+  onRead: (proposal: Proposal) => void;
 }
 
 export function ImportSources({ typed, onType, onRead }: ImportSourcesProps) {
@@ -38,10 +38,10 @@ export function ImportSources({ typed, onType, onRead }: ImportSourcesProps) {
   const [photoUris, setPhotoUris] = useState<string[]>([]);
   const disabled = share !== null;
 
-  async function read(job: (progress: Progress) => Promise<Material>) {
+  async function read(source: ReadMaterial) {
     setProblem(undefined);
-    const material = await run(job);
-    if (material) onRead(material);
+    const proposal = await run((progress) => propose(source, progress));
+    if (proposal) onRead(proposal);
   }
   const reporting = (action: () => Promise<unknown>) => () => void action().catch(setProblem);
 

@@ -5,6 +5,7 @@ import { SettingsRow } from '@/components/common/SettingsRow';
 import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Icon } from '@/components/ui/Icon';
+import { WorkProgress } from './WorkProgress';
 
 const MARKS = ['dividers', 'numbers', 'headings'] as const;
 const SPACINGS = ['twoBlankLines', 'blankLine', 'line', 'never'] as const;
@@ -12,11 +13,14 @@ const SPACINGS = ['twoBlankLines', 'blankLine', 'line', 'never'] as const;
 interface RulesSheetProps {
   rules: SplitRules;
   count: number;
+  /** How far the text has been split again, while that lasts. */
+  share: number | null;
   onChange: (rules: SplitRules) => void;
+  onCancel: () => void;
   onClose: () => void;
 }
 
-export function RulesSheet({ rules, count, onChange, onClose }: RulesSheetProps) {
+export function RulesSheet({ rules, count, share, onChange, onCancel, onClose }: RulesSheetProps) {
   const { t } = useTranslation('importing');
   return (
     <Sheet
@@ -25,6 +29,7 @@ export function RulesSheet({ rules, count, onChange, onClose }: RulesSheetProps)
       subtitle={t('review.count', { count })}
       onClose={onClose}
     >
+      {!!share && <WorkProgress label={t('rules.splitting')} share={share} onCancel={onCancel} />}
       <SettingsGroup>
         {MARKS.map((mark) => (
           <SwitchRow

@@ -6,13 +6,15 @@ import {
 } from '@notebook/domain/importing/review';
 import {
   DEFAULT_RULES,
-  splitTexts,
+  splitInSteps,
   type Piece,
   type SplitRules,
 } from '@notebook/domain/importing/split';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { readLibraryTexts } from '@/services/db/imports';
+import type { Progress } from '@/services/importing/importProblem';
+import { inSteps } from '@/services/importing/inSteps';
 
 const UNDO_STEPS_MAX = 50;
 
@@ -55,9 +57,9 @@ export function useReview(texts: string[], firstPieces: Piece[]) {
     };
   }, [newId]);
 
-  function splitAgain(next: SplitRules) {
+  async function splitAgain(next: SplitRules, progress: Progress) {
+    setState({ pieces: await inSteps(splitInSteps(texts, next), progress), earlier: [] });
     setRules(next);
-    setState({ pieces: splitTexts(texts, next), earlier: [] });
   }
   return { pieces, rules, edits, splitAgain, isEdited: earlier.length > 0 };
 }

@@ -1,6 +1,7 @@
 import type { ImportSession } from '@notebook/domain/records/importSession';
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { ImportProblem, stopIfCancelled, type Progress } from './importProblem';
+import { ImportProblem, type Progress } from './importProblem';
+import { inSteps, partOf } from './inSteps';
 import { pickedBytes } from './pickedBytes';
 
 export const IMPORT_MAX_MB = 50;
@@ -16,7 +17,7 @@ export interface Material extends Pick<ImportSession, 'source' | 'fileNames'> {
 
 export async function readFiles(
   files: DocumentPickerAsset[],
-  { signal, onProgress }: Progress,
+  progress: Progress,
 ): Promise<Material> {
   if (files.reduce((total, { size = 0 }) => total + size, 0) > IMPORT_MAX_BYTES) {
     throw new ImportProblem('tooLarge');
@@ -26,15 +27,15 @@ export async function readFiles(
   const fileNames: string[] = [];
   const skipped: ImportProblem[] = [];
   for (const [index, file] of files.entries()) {
-    stopIfCancelled(signal);
+    const ofFile = partOf(progress, index / files.length, (index + 1) / files.length);
     try {
-      texts.push(decodeFile(file.name, await pickedBytes(file)));
+      texts.push(await inSteps(decodeFile(file.name, await pickedBytes(file)), ofFile));
       fileNames.push(file.name);
     } catch (error) {
       if (!(error instanceof ImportProblem)) throw error;
       skipped.push(error);
     }
-    onProgress((index + 1) / files.length);
+    ofFile.onProgress(1);
   }
   if (texts.length === 0) throw skipped[0];
   return { source: 'files', fileNames, texts, skipped };

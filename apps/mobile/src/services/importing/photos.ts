@@ -4,6 +4,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { ImportProblem, stopIfCancelled, type Progress } from './importProblem';
+import { partOf } from './inSteps';
 import { IMPORT_MAX_BYTES, type Material } from './material';
 import type { Recognizer } from './recognizer';
 
@@ -26,15 +27,15 @@ export async function pickPhotos(source: PhotoSource): Promise<string[]> {
 export async function readPhotos(
   recognizer: Recognizer,
   photoUris: string[],
-  { signal, onProgress }: Progress,
+  progress: Progress,
 ): Promise<Material> {
   const texts: string[] = [];
   const skipped: ImportProblem[] = [];
   for (const [index, uri] of photoUris.entries()) {
-    const onPageProgress = (share: number) => onProgress((index + share) / photoUris.length);
-    const text = await recognizer.readText(uri, { signal, onProgress: onPageProgress });
-    stopIfCancelled(signal);
-    onPageProgress(1);
+    const ofPage = partOf(progress, index / photoUris.length, (index + 1) / photoUris.length);
+    const text = await recognizer.readText(uri, ofPage);
+    stopIfCancelled(progress.signal);
+    ofPage.onProgress(1);
     if (text.trim()) texts.push(text);
     else skipped.push(new ImportProblem('nothingRecognised', `${index + 1}`));
   }

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { pageText } from '../pageText';
 import { mergePieces, partsOf, splitPiece, suggestTitle } from '../review';
-import { DEFAULT_RULES, splitTexts, type SplitRules } from '../split';
+import { DEFAULT_RULES, splitInSteps, type SplitRules } from '../split';
+
+function splitTexts(texts: string[], rules?: SplitRules) {
+  const steps = splitInSteps(texts, rules);
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
+}
 
 const split = (text: string, rules: Partial<SplitRules> = {}) =>
   splitTexts([text], { ...DEFAULT_RULES, ...rules });

@@ -1,6 +1,8 @@
 import { readBannerImport, readImports, readLibraryTexts } from '@/services/db/imports';
 import { testDevice, type TestDevice } from '@/test-utils/testDevice';
-import { readFiles } from '../material';
+import { inSteps } from '../inSteps';
+import { pastedMaterial, readFiles } from '../material';
+import { propose } from '../proposal';
 import { saveImport } from '../saveImport';
 import { undoImport } from '../undoImport';
 
@@ -14,6 +16,7 @@ const { decodeFile } = jest.requireActual('../decodeFile');
 const bytes = (text: string, encoding: BufferEncoding = 'latin1') =>
   Uint8Array.from(Buffer.from(text, encoding));
 const unwatched = { signal: new AbortController().signal, onProgress: () => undefined };
+const decoded = (name: string, saved: Uint8Array) => inSteps(decodeFile(name, saved), unwatched);
 
 const save = ({ notebook }: TestDevice, bodies: string[], progress = unwatched) =>
   notebook.write((tx) => {
@@ -31,7 +34,29 @@ test.each([
   ['Windows-1252', bytes('na\xefve\x92s')],
   ['UTF-16', bytes('\ufeffnaïve’s', 'utf16le')],
   ['big-endian UTF-16', Uint8Array.from(Buffer.from('\ufeffnaïve’s', 'utf16le').swap16())],
-])('%s reads the same', (_name, saved) => expect(decodeFile('a.txt', saved)).toBe('naïve’s'));
+])('%s reads the same', (_name, saved) => expect(decoded('a.txt', saved)).resolves.toBe('naïve’s'));
+
+const LONG = `${'Plain words. '.repeat(45_000)}naïve’s`;
+test.each([
+  ['UTF-8', bytes(LONG, 'utf8')],
+  ['Windows-1252', bytes(LONG.replace('’', '\x92'))],
+  ['UTF-16', bytes(`\ufeff${LONG}`, 'utf16le')],
+])('a long file whose first accent comes last reads whole (%s)', async (_name, saved) => {
+  expect((await decoded('a.txt', saved)) === LONG).toBe(true);
+});
+
+test('slow splitting reports its progress, and stops when cancelled', async () => {
+  let now = 0;
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (now += 100));
+  const stop = new AbortController();
+  const shares: number[] = [];
+  const onProgress = (share: number) => shares.push(share) === 2 && stop.abort();
+  const read = async () => pastedMaterial('1. Geese\n'.repeat(5_000));
+  await expect(propose(read, { signal: stop.signal, onProgress })).rejects.toThrow('Cancelled');
+  clock.mockRestore();
+  expect(shares).toHaveLength(2);
+  expect(shares[1]).toBeGreaterThan(shares[0]!);
+});
 
 test.each([
   ['pdf', 'a.txt', '%PDF-1.7\n'],
@@ -42,8 +67,8 @@ test.each([
   ['binary', 'a.txt', '\0\x01\x02\x03\0\xff\x04'],
   ['empty', 'a.txt', ''],
   ['empty', 'a.txt', ' \r\n'],
-])('a file is refused as %s (%s)', (problem, name, content) => {
-  expect(() => decodeFile(name, bytes(content))).toThrow(`${problem} ${name}`);
+])('a file is refused as %s (%s)', async (problem, name, content) => {
+  await expect(decoded(name, bytes(content))).rejects.toThrow(`${problem} ${name}`);
 });
 
 test('over 50 MB is refused unread', async () => {
