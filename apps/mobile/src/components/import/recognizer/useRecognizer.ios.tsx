@@ -1,12 +1,16 @@
+import { pageText, type PageLine } from '@notebook/domain/importing/pageText';
+import { requireNativeModule } from 'expo';
 import type { Recognizer } from '@/services/importing/recognizer';
 import type { RecognizerParts } from './recognizerParts';
 
-/** Apple's Vision, which reads handwriting. It reports lines without their places, so no gaps. */
+interface PageLines {
+  read(photoUri: string): Promise<PageLine[]>;
+}
+
+/** Apple's Vision, which also reads handwriting, through `modules/page-lines`. */
 const recognizer: Recognizer = {
-  async readText(photoUri) {
-    const { extractTextFromImage } = await import('expo-text-extractor');
-    return (await extractTextFromImage(photoUri)).join('\n');
-  },
+  readText: async (photoUri) =>
+    pageText(await requireNativeModule<PageLines>('PageLines').read(photoUri)),
 };
 
 export const useRecognizer = (): RecognizerParts => ({ recognizer, host: null });
