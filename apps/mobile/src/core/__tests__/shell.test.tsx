@@ -6,7 +6,7 @@ import { renderApp } from '@/test-utils/renderApp';
 import { testDevice } from '@/test-utils/testDevice';
 import { App } from '../App';
 import { ErrorBoundary } from '../ErrorBoundary';
-import { pathForState, stateForPath } from '../navigation/links';
+import { pathForState, stateForPath, stateForTrail, trailOf } from '../navigation/links';
 import { panesFor } from '../navigation/panes';
 
 const { openServices } = jest.requireMock('@/services/openServices');
@@ -25,6 +25,18 @@ describe('links', () => {
 
   test.each(['/nowhere', '/bits/%E0%A4%A'])('%s leads to no screen', (path) =>
     expect(stateForPath(path)).toBeUndefined(),
+  );
+
+  test('a trail of addresses gives back its stack, in the tab that it started from', () => {
+    const trail = ['/sets', '/sets/five', '/bits/damp?versionId=b'];
+    const state = stateForTrail(trail);
+    expect(state.routes[0].state.routes[0].name).toBe('SetsTab');
+    expect(trailOf(state)).toEqual(trail);
+  });
+
+  test.each([[[]], [['/bits/damp']], [['/sets', '/live']], [['/', '/capture?text=a', '/bits/b']]])(
+    'the trail %j is not rebuilt',
+    (trail) => expect(stateForTrail(trail)).toBeUndefined(),
   );
 
   test('Back from a deep link lands on its tab, and brings the tab bar back', async () => {

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloudRounds } from '@/hooks/useCloud';
 import { useRunningHearing } from '@/hooks/useHearing';
@@ -14,6 +14,7 @@ import { useTheme } from '@/theme';
 import { useOutside } from '../outside/useOutside';
 import { ALL_ROUTES, FULL_SCREEN_ROUTES, SHARED_ROUTES, TABS } from '../routes';
 import { EDITOR_ROUTES } from '../routes/editor';
+import { keepTrail, stateBeforeReload } from './lastTrail';
 import { linking, TABS_ROUTE } from './links';
 import { routeAcrossTabs } from './routers';
 import { loadScreen, RouteScreen } from './RouteScreen';
@@ -97,6 +98,7 @@ export function Navigation() {
     }),
     [scheme, colors],
   );
+  const [initialState] = useState(stateBeforeReload);
   usePreloadedScreens();
   useCloudRounds();
   useRunningHearing();
@@ -106,6 +108,8 @@ export function Navigation() {
     <NavigationContainer
       theme={theme}
       linking={linking}
+      initialState={initialState}
+      onStateChange={keepTrail}
       documentTitle={{
         formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
       }}

@@ -7,37 +7,42 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import { ALL_ROUTES, homeTabOf, TABS } from '../routes';
-import { paramsToOpenInTab } from './routers';
+import { ALL_ROUTES, homeTabOf, SHARED_ROUTES, TABS, type Tab } from '../routes';
+import { paramsToOpenInTab, type Destination } from './routers';
 
 export const TABS_ROUTE = 'Tabs';
+
+type AnyState = Parameters<typeof getPathFromState>[0];
 
 // A path names one screen, whichever tab holds it, so paths are matched without the nesting.
 const flat = { screens: Object.fromEntries(ALL_ROUTES.map(({ name, path }) => [name, path])) };
 
 function screenAt(path: string) {
   try {
-    return getStateFromPath(path, flat)?.routes[0];
+    const found = getStateFromPath(path, flat)?.routes[0];
+    return found && { name: found.name, params: found.params };
   } catch (error) {
     if (error instanceof URIError) return undefined;
     throw error;
   }
 }
 
-/** A deep link gets its tab's root beneath it, so that Back has somewhere to go. */
-export function stateForPath(path: string) {
-  const found = screenAt(path);
-  if (!found) return undefined;
-  const screen = { name: found.name, params: found.params };
-  const tab = homeTabOf(screen.name);
-  if (!tab) return { index: 1, routes: [{ name: TABS_ROUTE }, screen] };
-  const root = tab.routes[0].name;
-  const routes = screen.name === root ? [screen] : [{ name: root }, screen];
+function stateForStack(tab: Tab, routes: Destination[]) {
   const stack = { index: routes.length - 1, routes };
   return { routes: [{ name: TABS_ROUTE, state: { routes: [{ name: tab.name, state: stack }] } }] };
 }
 
-export function pathForState(state: Parameters<typeof getPathFromState>[0]): string {
+/** A deep link gets its tab's root beneath it, so that Back has somewhere to go. */
+export function stateForPath(path: string) {
+  const screen = screenAt(path);
+  if (!screen) return undefined;
+  const tab = homeTabOf(screen.name);
+  if (!tab) return { index: 1, routes: [{ name: TABS_ROUTE }, screen] };
+  const root = tab.routes[0].name;
+  return stateForStack(tab, screen.name === root ? [screen] : [{ name: root }, screen]);
+}
+
+export function pathForState(state: AnyState): string {
   const focused = findFocusedRoute(state);
   // A navigator has no state of its own until something happens in it.
   const unopened =
@@ -53,8 +58,26 @@ export function pathForState(state: Parameters<typeof getPathFromState>[0]): str
   );
 }
 
+/** The addresses of the stack that is showing, from its root up. */
+export function trailOf(state: AnyState): string[] {
+  const inner = state.routes[state.index ?? state.routes.length - 1]?.state;
+  if (inner) return trailOf(inner);
+  return state.routes.map(({ name, params }) => pathForState({ routes: [{ name, params }] }));
+}
+
+/** Rebuilds a tab's stack, so that a bit opened from a set has that set beneath it again. */
+export function stateForTrail(trail: string[]) {
+  const screens = trail.flatMap((path) => screenAt(path) ?? []);
+  const tab = TABS.find(({ routes }) => routes[0].name === screens[0]?.name);
+  const opensHere = ({ name }: Destination) =>
+    [...(tab?.routes ?? []), ...SHARED_ROUTES].some((route) => route.name === name);
+  if (!tab || !screens.every(opensHere)) return undefined;
+  // A capture link left in the stack would make its bit, or start its recording, a second time.
+  return screens.some(({ name }) => name === 'Capture') ? undefined : stateForStack(tab, screens);
+}
+
 /** Opens a screen from outside the navigators, and leaves the other tabs as they are. */
-export function actionToOpen(screen: { name: string; params?: object }) {
+export function actionToOpen(screen: Destination) {
   const tab = homeTabOf(screen.name);
   return tab
     ? CommonActions.navigate(

@@ -8,7 +8,7 @@ import {
 } from '@react-navigation/native';
 import { homeTabOf } from '../routes';
 
-interface Destination {
+export interface Destination {
   name: string;
   params?: object;
 }
