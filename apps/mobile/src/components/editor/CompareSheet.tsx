@@ -1,6 +1,4 @@
 import { countSpokenWords } from '@notebook/domain/text/words';
-import { clockText } from '@notebook/domain/time/clockText';
-import { lengthOf } from '@notebook/domain/time/length';
 import { compareTexts, type ComparedPart } from '@notebook/domain/versions/compare';
 import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +7,11 @@ import { Sheet } from '@/components/common/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { useWordsPerMinute } from '@/hooks/useBitSession';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { BitOutline, BitSession } from '@/services/editing/bitSession';
 import type { VersionDetails } from '@/services/editing/openBit';
 import { CORNER, SPACE, useStyles, type Theme } from '@/theme';
+import { LengthFigures } from './LengthFigures';
 
 const WIDTH_PT = 1_040;
 
@@ -27,7 +25,6 @@ export function CompareSheet({ session, bit, onClose }: CompareSheetProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles(makeStyles);
   const wide = useIsWide();
-  const wordsPerMinute = useWordsPerMinute();
   const { versions, shown } = bit;
   // It opens on the shown version and its neighbour, the older one first.
   const later = Math.max(1, versions.indexOf(shown));
@@ -39,7 +36,6 @@ export function CompareSheet({ session, bit, onClose }: CompareSheetProps) {
 
   function side(name: 'from' | 'to', chosen: VersionDetails, choose: typeof setFrom) {
     const words = countSpokenWords(session.writing(chosen.id).body);
-    const { seconds, estimated } = lengthOf({ ...chosen, words }, wordsPerMinute);
     return (
       <View style={styles.side}>
         <AppText variant="eyebrow" tone="second">
@@ -57,12 +53,7 @@ export function CompareSheet({ session, bit, onClose }: CompareSheetProps) {
             />
           ))}
         </View>
-        <AppText variant="figures" tone="accent" testID={`compare-${name}-length`}>
-          {t(estimated ? 'length.estimated' : 'length.set', { clock: clockText(seconds) })}
-        </AppText>
-        <AppText variant="figures" tone="quiet">
-          {t('length.words', { count: words })}
-        </AppText>
+        <LengthFigures version={chosen} words={words} testID={`compare-${name}-length`} />
       </View>
     );
   }

@@ -1,15 +1,12 @@
 import { countSpokenWords } from '@notebook/domain/text/words';
-import { clockText } from '@notebook/domain/time/clockText';
-import { lengthOf } from '@notebook/domain/time/length';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LengthField } from '@/components/common/LengthField';
-import { AppText } from '@/components/ui/AppText';
-import { useWordsPerMinute } from '@/hooks/useBitSession';
 import type { BitSession } from '@/services/editing/bitSession';
 import type { VersionDetails } from '@/services/editing/openBit';
 import { SPACE, TARGET_PT } from '@/theme';
+import { LengthFigures } from './LengthFigures';
 
 /** Soon enough to read as live, and never inside the frame that draws a key. */
 const RECOUNT_DELAY_MS = 80;
@@ -38,17 +35,10 @@ function useSpokenWords(session: BitSession, versionId: string): number {
 }
 
 function Figures({ session, version }: LengthBarProps) {
-  const { t } = useTranslation('editor');
   const words = useSpokenWords(session, version.id);
-  const { seconds, estimated } = lengthOf({ ...version, words }, useWordsPerMinute());
   return (
     <View testID="bit-figures" style={styles.figures}>
-      <AppText variant="figures" tone="accent">
-        {t(estimated ? 'length.estimated' : 'length.set', { clock: clockText(seconds) })}
-      </AppText>
-      <AppText variant="figures" tone="quiet">
-        {t('length.words', { count: words })}
-      </AppText>
+      <LengthFigures version={version} words={words} />
     </View>
   );
 }

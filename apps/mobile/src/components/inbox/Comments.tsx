@@ -64,7 +64,7 @@ export function Comments({ thread: { share, comments } }: { thread: Thread }) {
   const { t } = useTranslation('inbox');
   return (
     <View style={styles.list}>
-      <AppText role="heading" aria-level={2} variant="eyebrow" tone="second">
+      <AppText role="heading" aria-level={2} variant="rowTitle">
         {t('comments.count', { count: comments.length })}
       </AppText>
       {comments.map(({ id, own, authorName, at, queued, text }) => (

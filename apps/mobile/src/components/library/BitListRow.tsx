@@ -1,7 +1,7 @@
 import type { Label } from '@notebook/domain/records/label';
 import { clockText } from '@notebook/domain/time/clockText';
 import { createContext, useContext, type ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FactsLine } from '@/components/common/FactsLine';
 import { TrackRecordText } from '@/components/common/TrackRecordText';
 import { AppText } from '@/components/ui/AppText';
 import { ReadingRow } from '@/components/ui/ReadingRow';
@@ -9,7 +9,6 @@ import { Tag } from '@/components/ui/Tag';
 import { i18n } from '@/i18n';
 import { dateText } from '@/i18n/dates';
 import type { BitRow } from '@/services/db/bitList';
-import { SPACE } from '@/theme';
 import { MarkedText } from './MarkedText';
 
 const t = i18n.getFixedT(null, ['library', 'common']);
@@ -53,7 +52,7 @@ export function BitListRow({ row, children, ...rest }: BitListRowProps) {
           marks={hit?.excerpt?.marks}
         />
       )}
-      <View style={styles.facts}>
+      <FactsLine>
         {hit && hit.place.kind !== 'title' && hit.place.kind !== 'body' && (
           <AppText variant="tag" tone="accent">
             {`${t(`place.${hit.place.kind}`, { versionName: '', ...hit.place })} ·`}
@@ -73,18 +72,7 @@ export function BitListRow({ row, children, ...rest }: BitListRowProps) {
           />
         )}
         {children}
-      </View>
+      </FactsLine>
     </ReadingRow>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.sm,
-    rowGap: SPACE.xs,
-    minHeight: 20,
-  },
-});
