@@ -125,6 +125,27 @@ test(
   },
 );
 
+test('a reload keeps the way back, and Back keeps typing', { tag: '@phone' }, async ({ page }) => {
+  await newSet(page);
+  await pick(page, true, ['Airports']);
+  await byId(page, 'set-menu').click();
+  await byId(page, 'set-rename').click();
+  await byId(page, 'prompt-input').fill('Tight five');
+  await page.goBack();
+  await byId(page, 'confirm-cancel').click();
+  await byId(page, 'prompt-save').click();
+
+  await entry(page, 'Airports').click();
+  await byId(page, 'entry-edit').click();
+  await expect(page).toHaveURL(/\/bits\//);
+  await page.reload();
+  await expect(byId(page, 'bit-body')).toContainText('Airports');
+  await byId(page, 'back').click();
+  await expectOrder(page, 'Airports');
+  await byId(page, 'back').click();
+  await expectRows(page, 'set-row', ['Tight five']);
+});
+
 test('a set is built with the keyboard alone', { tag: '@desktop' }, async ({ page }) => {
   await newSet(page);
   async function tabTo(target: ReturnType<typeof byId>, key = 'Tab') {

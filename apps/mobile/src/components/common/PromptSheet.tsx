@@ -52,6 +52,7 @@ function OpenPrompt({
       open
       onClose={prompt.onClose}
       title={prompt.title}
+      unsaved={!busy && ![initialValue, ''].includes(text.trim())}
       maxWidth={460}
       footer={
         <Button

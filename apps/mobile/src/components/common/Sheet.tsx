@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useDiscardQuestion, useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { CORNER, SPACE, useStyles, type Theme } from '@/theme';
 import { Layer } from './Layer';
@@ -30,6 +31,8 @@ export interface SheetProps {
   list?: boolean;
   /** No side padding, for rows that bring their own. */
   flush?: boolean;
+  /** It holds typing that only its own button saves, so every other way out asks first. */
+  unsaved?: boolean;
   maxWidth?: number;
   children?: ReactNode;
   testID?: string;
@@ -42,15 +45,28 @@ export function Sheet({ open, ...rest }: SheetProps) {
 
 function OpenSheet(props: Omit<SheetProps, 'open'>) {
   const panel = useRef<Modalize>(null);
-  const dismiss = () => panel.current?.close();
+  const { unsaved } = props;
+  const mayDiscard = useDiscardQuestion();
+  async function dismiss() {
+    if (!unsaved || (await mayDiscard())) panel.current?.close();
+  }
   const navigation = useContext(NavigationContext);
   // A link or the browser's Back can change the screen underneath.
-  useEffect(() => navigation?.addListener('blur', () => panel.current?.close()), [navigation]);
+  useEffect(
+    () => (unsaved ? undefined : navigation?.addListener('blur', () => panel.current?.close())),
+    [navigation, unsaved],
+  );
   return (
     <Layer label={props.title} onDismiss={dismiss}>
       <Panel {...props} panel={panel} dismiss={dismiss} />
+      {unsaved && navigation && <ScreenGuard />}
     </Layer>
   );
+}
+
+function ScreenGuard() {
+  useLeaveGuard(true);
+  return null;
 }
 
 interface PanelProps extends Omit<SheetProps, 'open'> {
@@ -98,7 +114,7 @@ function Panel({
       avoidKeyboardLikeIOS={false}
       withOverlay={false}
       // Dragging the sheet would fight a list's scrolling, and a mouse selecting text.
-      panGestureEnabled={!list && !wide}
+      panGestureEnabled={!list && !wide && !sheet.unsaved}
       withHandle={!list && !wide}
       handlePosition="inside"
       openAnimationConfig={{ timing: { duration: still ? 0 : OPEN_MS } }}

@@ -23,8 +23,10 @@ interface SlotSheetProps {
 /** Its length is read when Save is pressed, since on a phone that press blurs no field. */
 export function SlotSheet({ slot, onSave, onClose }: SlotSheetProps) {
   const { t } = useTranslation(['sets', 'common']);
-  const [name, setName] = useState(slot?.name ?? t('slot.crowdWork'));
-  const [length, setLength] = useState(clockText(slot?.seconds ?? USUAL_SEC));
+  const firstName = slot?.name ?? t('slot.crowdWork');
+  const firstLength = clockText(slot?.seconds ?? USUAL_SEC);
+  const [name, setName] = useState(firstName);
+  const [length, setLength] = useState(firstLength);
   const [tried, setTried] = useState(false);
   const parsed = parseLength(length, 'seconds');
   const named = name.trim() !== '';
@@ -41,6 +43,7 @@ export function SlotSheet({ slot, onSave, onClose }: SlotSheetProps) {
       onClose={onClose}
       title={t('slot.title')}
       subtitle={t('slot.subtitle')}
+      unsaved={name !== firstName || length !== firstLength}
       maxWidth={460}
       footer={
         <Button label={t(slot ? 'common:save' : 'slot.add')} testID="slot-save" onPress={save} />

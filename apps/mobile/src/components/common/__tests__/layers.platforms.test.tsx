@@ -52,6 +52,23 @@ test('a menu closes and runs the chosen item', async () => {
   await gone('Versions');
 });
 
+test('a prompt asks before it drops a typed name, and only then', async () => {
+  const onSubmit = jest.fn();
+  show(PromptSheet, { label: 'Name', initialValue: 'Set 1', onSubmit });
+  fireEvent.changeText(await screen.findByTestId('prompt-input'), 'Tight five');
+  await press('Close');
+  await press('Cancel');
+  expect(screen.getByTestId('prompt-input')).toHaveDisplayValue('Tight five');
+  await press('Close');
+  await press('Discard');
+  await gone('Versions');
+  expect(onSubmit).not.toHaveBeenCalled();
+
+  show(PromptSheet, { label: 'Name', initialValue: 'Set 1', onSubmit });
+  await press('Close');
+  await gone('Versions');
+});
+
 test('a prompt refuses a blank name, and keeps the text when saving fails', async () => {
   const onSubmit = jest.fn().mockRejectedValueOnce(new Error('database or disk is full'));
   show(PromptSheet, { label: 'Name', onSubmit });
