@@ -37,6 +37,8 @@ export interface Notebook {
 
 export const DEVICE_KEY = 'device';
 const LAYOUT_KEY = 'derivedLayout';
+/** The journal is kept between writes. This much lets small ones through on a full device. */
+const LIMIT_JOURNAL = 'PRAGMA journal_size_limit = 1000000';
 
 async function prepare(driver: SqlDriver, db: Reader, newId: () => string): Promise<Identity> {
   const device = (await db.meta(DEVICE_KEY)) ?? newId().replaceAll('-', '').slice(-12);
@@ -62,6 +64,7 @@ export async function openNotebook(
   removeMedia?: (name: string) => Promise<void>,
 ): Promise<Notebook> {
   const db = createReader((sql, params = []) => driver.all(sql, params));
+  await driver.exec(LIMIT_JOURNAL);
   await migrate(driver);
   let identity = await inTransaction(driver, () => prepare(driver, db, environment.newId));
 
@@ -126,8 +129,10 @@ export async function openNotebook(
           return prepare(driver, db, environment.newId);
         });
         announce(KINDS);
-        // Deleted text stays in the file's free pages until it is rewritten.
-        await driver.exec('VACUUM');
+        // Deleted text stays in the file's free pages, and in the journal, until they are rewritten.
+        await driver.exec(
+          `PRAGMA journal_size_limit = 0; VACUUM; PRAGMA wal_checkpoint(TRUNCATE); ${LIMIT_JOURNAL}`,
+        );
       }),
     close: () => inTurn(() => driver.close()),
   };

@@ -8,9 +8,19 @@ import { wasmDriver } from './wasmDriver';
 const OPEN_TRIES = 30;
 const OPEN_RETRY_MS = 100;
 const PAGE_CACHE_KIB = 16_384;
+/** The database and its journal. */
+const POOL_FILES = 2;
 
 // Metro rewrites `import.meta` to this global, which only pages are given.
 Object.assign(globalThis, { __ExpoImportMetaRegistry: { url: self.location.href } });
+
+/** SQLite reports every fault of a file as SQLITE_IOERR. Only its log gets the browser's reason. */
+let fileFault: Error | undefined;
+function logError(...parts: unknown[]) {
+  fileFault ??= parts.find((part) => part instanceof Error);
+  console.error(...parts);
+}
+Object.assign(globalThis, { sqlite3ApiConfig: { error: logError } });
 
 async function openPool(sqlite: Sqlite3Static) {
   // Without `preserveOnInitFailure`, a failed start deletes the database.
@@ -35,6 +45,8 @@ const engine = start({ locateFile: () => wasmUrl });
 async function open(): Promise<SqlDriver> {
   const sqlite = await engine;
   const pool = await openPool(sqlite);
+  // A first launch that was cut off leaves too few files, and the pool adds none by itself.
+  await pool.reserveMinimumCapacity(POOL_FILES);
   const db = new pool.OpfsSAHPoolDb('/notebook.db');
   db.exec(`PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   return wasmDriver(db, sqlite);
@@ -44,10 +56,18 @@ let opening: Promise<SqlDriver> | undefined;
 /** The engine starts at once. The files wait for the first call, when this tab owns them. */
 const opened = () => (opening ??= open());
 
+async function call<T>(work: (db: SqlDriver) => Promise<T>): Promise<T> {
+  const db = await opened();
+  fileFault = undefined;
+  return work(db).catch((error: Error) => {
+    throw fileFault ? new Error(`${error.message} (${fileFault})`) : error;
+  });
+}
+
 const driver: SqlDriver = {
-  all: async (sql, params) => (await opened()).all(sql, params),
-  run: async (statements) => (await opened()).run(statements),
-  exec: async (script) => (await opened()).exec(script),
-  close: async () => (await opened()).close(),
+  all: (sql, params) => call((db) => db.all(sql, params)),
+  run: (statements) => call((db) => db.run(statements)),
+  exec: (script) => call((db) => db.exec(script)),
+  close: () => call((db) => db.close()),
 };
 expose(driver);

@@ -3,8 +3,8 @@ export class NewerDatabaseError extends Error {}
 
 export type StorageFailure = 'openElsewhere' | 'newerDatabase' | 'full' | 'refused';
 
-/** SQLite in a browser reports a write that the quota refused as a plain SQLITE_IOERR. */
-const OUT_OF_SPACE = /disk is full|quota|no space|SQLITE_IOERR(_WRITE)?\b/i;
+/** The last is how SQLite's file pool words a write that a browser cut short for lack of room. */
+const OUT_OF_SPACE = /disk is full|quota|no space|Unknown write\(\) failure/i;
 
 /** The cause of a failed open or write, in the terms that the user is told. */
 export function storageFailureOf(error: unknown): StorageFailure {

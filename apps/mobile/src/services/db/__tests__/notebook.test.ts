@@ -57,9 +57,13 @@ describe('a write', () => {
     expect(Object.values(after.seen)).toEqual([before.stamp]);
   });
 
-  it('takes a write that a browser refuses, but not a failed read, for full storage', () => {
-    expect(storageFailureOf(new Error('SQLITE_IOERR: disk I/O error'))).toBe('full');
-    expect(storageFailureOf(new Error('SQLITE_IOERR_SHORT_READ: disk I/O error'))).toBe('refused');
+  it('tells full storage from any other fault of a file', () => {
+    const failure = (reason) =>
+      storageFailureOf(new Error(`SQLITE_IOERR: disk I/O error${reason}`));
+    expect(failure(' (QuotaExceededError: No space available for this operation)')).toBe('full');
+    expect(failure(' (Error: Unknown write() failure.)')).toBe('full');
+    expect(failure(' (InvalidStateError: The file was already closed)')).toBe('refused');
+    expect(failure('')).toBe('refused');
   });
 
   it('says that storage is full, and works once there is room', async () => {
