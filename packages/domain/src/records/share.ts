@@ -5,7 +5,7 @@ import { mediaName } from './mediaName';
 
 export const PERSON_MAX_CHARS = 80;
 export const COMMENT_MAX_CHARS = 4_000;
-const SHARED_ENTRIES_MAX = 1_000;
+export const SHARED_ENTRIES_MAX = 1_000;
 
 const text = (maxChars: number) => v.pipe(v.string(), v.maxLength(maxChars));
 export const personName = text(PERSON_MAX_CHARS);

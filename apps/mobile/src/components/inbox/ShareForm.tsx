@@ -9,9 +9,11 @@ import { Button } from '@/components/ui/Button';
 import { CheckMark } from '@/components/ui/Checkbox';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 import type { Contact } from '@/services/sharing/addressBook';
 import { createShare } from '@/services/sharing/shareActions';
 import { withOwnClip, type ShareSource } from '@/services/sharing/sharedItem';
+import { TooLargeToShareError } from '@/services/sharing/shareLimits';
 import { ContactList } from './ContactList';
 import { SharedItemCard } from './SharedItemCard';
 import { useOwnName } from './useOwnName';
@@ -27,24 +29,35 @@ export function ShareForm({ source, item, isPitch }: ShareFormProps) {
   const navigation = useNavigation();
   const services = useServices();
   const attempt = useAttempt();
+  const toast = useToast();
   const ownName = useOwnName();
   const [contact, setContact] = useState<Contact>();
   const [busy, setBusy] = useState(false);
   const verb = isPitch ? 'pitch' : 'share';
 
+  async function queue(to: Contact) {
+    if (!(await ownName.settle())) return;
+    const share = {
+      ...source,
+      item: await withOwnClip(services, source, item),
+      isPitch,
+      contact: to,
+    };
+    const shareId = await services.sharing.queue((tx) => createShare(tx, share));
+    navigation.dispatch(StackActions.replace('SharedItem', { shareId }));
+  }
+
   async function send(to: Contact) {
     setBusy(true);
-    await attempt(async () => {
-      if (!(await ownName.settle())) return;
-      const share = {
-        ...source,
-        item: await withOwnClip(services, source, item),
-        isPitch,
-        contact: to,
-      };
-      const shareId = await services.sharing.queue((tx) => createShare(tx, share));
-      navigation.dispatch(StackActions.replace('SharedItem', { shareId }));
-    });
+    await attempt(() =>
+      queue(to).catch((error: unknown) => {
+        if (!(error instanceof TooLargeToShareError)) throw error;
+        toast({
+          tone: 'bad',
+          message: t(item.type === 'recording' ? 'form.tooLargeClip' : 'form.tooLarge'),
+        });
+      }),
+    );
     setBusy(false);
   }
 

@@ -4,7 +4,7 @@ import { hashOf, readWhole } from './hash';
 import type { CloudPlace } from './place';
 
 /** A part is held in memory whole, and is what a broken transfer has to repeat. */
-const PART_BYTES = 4 * 1024 * 1024;
+export const PART_BYTES = 4 * 1024 * 1024;
 
 export type MediaPart = Extract<SyncFile, { type: 'media' }>;
 

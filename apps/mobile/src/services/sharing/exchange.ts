@@ -5,6 +5,7 @@ import type { BaseServices } from '../services';
 import { readAddressBook, routeShare, type Contact } from './addressBook';
 import { followKeptPitch, NEW_SHARE } from './shareActions';
 import { readSharedItem } from './sharedItem';
+import { fitsInShare } from './shareLimits';
 import { createShareTransport, type ShareTransport } from './transport';
 
 interface Link extends BaseServices {
@@ -47,7 +48,8 @@ async function sendShare(link: Link, share: Stored<'share'>) {
     const source = { itemType: share.item.type, itemId: itemId ?? '', versionId };
     // A recording was cut once, and reading it again would name the whole original.
     const follows = share.item.type !== 'recording' && share.pitch !== 'passed';
-    const latest = (follows && (await readSharedItem(tx, source))) || share.item;
+    const current = follows && (await readSharedItem(tx, source));
+    const latest = current && fitsInShare(current) ? current : share.item;
     if (!isSame(latest, share.item)) await tx.patch('share', [id], { item: latest, queued: true });
     return { item: latest, senderName: (await readAddressBook(tx)).ownName };
   });

@@ -6,6 +6,7 @@ import type { Transaction } from '../db/transaction';
 import { createBit } from '../material/createBit';
 import { routeShare, type Contact } from './addressBook';
 import type { ShareSource } from './sharedItem';
+import { fitsInShare, TooLargeToShareError } from './shareLimits';
 
 export const NEW_SHARE = {
   itemId: null,
@@ -24,6 +25,7 @@ interface NewShare extends ShareSource {
 
 /** Queues a share or a pitch, and returns its id. */
 export async function createShare(tx: Transaction, { contact, isPitch, ...what }: NewShare) {
+  if (!fitsInShare(what.item)) throw new TooLargeToShareError();
   const id = tx.newId();
   tx.put('share', {
     ...NEW_SHARE,

@@ -6,6 +6,7 @@ import type { Reader } from '../db/reader';
 import { readPace } from '../material/pace';
 import type { BaseServices } from '../services';
 import { lengthOfVersion, readResolvedSet } from '../sets/readSet';
+import { SHARED_MEDIA_MAX_BYTES, TooLargeToShareError } from './shareLimits';
 
 export interface ShareSource {
   itemType: SharedItem['type'];
@@ -68,5 +69,8 @@ export async function withOwnClip(
   const recording = await notebook.read((db) => db.get('recording', itemId));
   if (!recording) throw new Error('The recording is no longer here.');
   const { storeClip } = await import('../recording/exportClip');
-  return { ...item, file: await storeClip(recording, newId(), media) };
+  const file = await storeClip(recording, newId(), media);
+  if (((await media.size(file)) ?? 0) <= SHARED_MEDIA_MAX_BYTES) return { ...item, file };
+  await media.remove(file);
+  throw new TooLargeToShareError();
 }

@@ -7,10 +7,11 @@ import {
 } from '@notebook/domain/sharing/messages';
 import { readFileName } from '@notebook/domain/sync/fileNames';
 import { INVITATIONS_AREA, shareArea } from '../cloud/areas';
-import { downloadMedia, uploadMedia } from '../cloud/mediaParts';
+import { downloadMedia, PART_BYTES, uploadMedia } from '../cloud/mediaParts';
 import type { Cloud } from '../cloud/place';
 import type { MediaStore } from '../media/mediaStore';
 import type { Contact } from './addressBook';
+import { SHARED_MEDIA_MAX_BYTES } from './shareLimits';
 
 const OFFER = 'offer.json';
 const ANSWER = 'answer.json';
@@ -18,8 +19,7 @@ const INVITATION_FILE = /^([\w-]{1,48})\.share$/;
 const COMMENT_FILE = /^comment\.([\w-]{1,48})\.json$/;
 /** How many shares, or comments on one, are taken from a place that others can write to. */
 const MAX_TAKEN = 500;
-/** 4 GB. */
-const MAX_MEDIA_PARTS = 1_024;
+const MAX_MEDIA_PARTS = SHARED_MEDIA_MAX_BYTES / PART_BYTES;
 
 type Offer = Omit<Message<'offer'>, 'isPitch'>;
 

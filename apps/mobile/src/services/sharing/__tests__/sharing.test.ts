@@ -8,6 +8,7 @@ import { testDevice } from '@/test-utils/testDevice';
 import { readInbox } from '../inbox';
 import { addComment, answerPitch, createShare, stopSharing } from '../shareActions';
 import { readSharedItem } from '../sharedItem';
+import { TooLargeToShareError } from '../shareLimits';
 
 const CLEAN = 'My bank says my call matters. It matters so much they keep it for an hour.';
 
@@ -157,6 +158,43 @@ it('keeps what it had when a file is malformed or past its limits', async () => 
     expect(receiver.sharing.getStatus().failure).toBeNull();
   }
   expect(await inbox(receiver)).toEqual(before);
+});
+
+it.each([
+  ['1,000 entries', 1_001, CLEAN],
+  ['4 MB', 21, 'x'.repeat(200_000)],
+])('refuses a set past %s, and shares on if one grows past it', async (_limit, length, body) => {
+  const { sender, receiver, bit, version, settle, send, rewrite } = await twoComics();
+  await rewrite(sender, version.id, body);
+  const { id } = await sender.notebook.write((tx) => createSet(tx, { name: 'Marathon' }));
+  const source = { itemType: 'set', itemId: id };
+  const shareId = await send(false, source);
+  await sender.notebook.write((tx) => {
+    const entry = () => ({ type: 'bit', id: tx.newId(), bitId: bit.id, versionId: version.id });
+    addComment(tx, shareId, 'Sender', 'Too long?');
+    return tx.patch('set', [id], { entries: Array.from({ length }, entry) });
+  });
+  await settle();
+  await expect(send(false, source)).rejects.toThrow(TooLargeToShareError);
+  expect(sender.sharing.getStatus()).toMatchObject({ failure: null, waiting: 0 });
+  for (const device of [sender, receiver]) {
+    expect(await inbox(device)).toMatchObject([
+      { share: { item: { entries: [] } }, comments: [{ text: 'Too long?' }] },
+    ]);
+  }
+});
+
+it('takes no more than 500 comments on a share, and none over 4,000 characters', async () => {
+  const { sender, areas, send } = await twoComics();
+  const files = areas.get(shareArea(await send(false)));
+  for (let index = 0; index < 510; index++) {
+    const text = 'a'.repeat(index === 0 ? 4_001 : 4_000);
+    const comment = JSON.stringify({ format: 1, authorName: 'Fan', text, at: index });
+    files.set(`comment.${index}.json`, new TextEncoder().encode(comment));
+  }
+  await sender.sharing.runNow();
+  const [{ comments }] = await inbox(sender);
+  expect(comments.map(({ at }) => at)).toEqual(Array.from({ length: 499 }, (_, at) => at + 1));
 });
 
 it('refuses one folder for both the library and shares, in either order', async () => {
