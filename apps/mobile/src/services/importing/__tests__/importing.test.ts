@@ -1,5 +1,8 @@
+import fc from 'fast-check';
 import { readBannerImport, readImports, readLibraryTexts } from '@/services/db/imports';
+import { damagedBytes, fuzzing } from '@/test-utils/damage';
 import { testDevice, type TestDevice } from '@/test-utils/testDevice';
+import { ImportProblem } from '../importProblem';
 import { inSteps } from '../inSteps';
 import { pastedMaterial, readFiles } from '../material';
 import { propose } from '../proposal';
@@ -69,6 +72,22 @@ test.each([
   ['empty', 'a.txt', ' \r\n'],
 ])('a file is refused as %s (%s)', async (problem, name, content) => {
   await expect(decoded(name, bytes(content))).rejects.toThrow(`${problem} ${name}`);
+});
+
+test('any bytes are read as text, or refused with a cause', async () => {
+  const start = fc.constantFrom([], [0xef, 0xbb, 0xbf], [0xff, 0xfe], [0xfe, 0xff], [0x50, 0x4b]);
+  const rest = fc.oneof(
+    fc.uint8Array(),
+    damagedBytes(bytes('My café shut 🦞. I took it badly.', 'utf8')),
+  );
+  const holds = async (first, others) => {
+    try {
+      expect(await decoded('notes.txt', Uint8Array.of(...first, ...others))).toMatch(/\S/);
+    } catch (error) {
+      if (!(error instanceof ImportProblem)) throw error;
+    }
+  };
+  await fc.assert(fc.asyncProperty(start, rest, holds), fuzzing(5, 100));
 });
 
 test('over 50 MB is refused unread', async () => {
