@@ -3,7 +3,7 @@ import { i18n } from '@/i18n';
 import { storageFailureOf } from '@/services/db/storageError';
 import { useToast } from './useToast';
 
-export type Outcome<Value> = { ok: true; value: Value } | { ok: false };
+type Outcome<Value> = { ok: true; value: Value } | { ok: false };
 
 /** Why a read or write failed, as a sentence for the user. */
 export function failureCause(error: unknown): string {

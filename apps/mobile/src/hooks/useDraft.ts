@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 /** How long accepted text stands in for the saved value. If the save fails, the old one returns. */
 const SETTLE_MS = 1_500;
 
-export type Verdict = { accepted: string } | { refused: string };
+type Verdict = { accepted: string } | { refused: string };
 
 /**
  * Text typed over a saved value. `submit` judges and saves it, once, on Enter, blur or unmount,

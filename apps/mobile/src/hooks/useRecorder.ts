@@ -7,7 +7,7 @@ import { useServices } from './useServices';
 import { useSettings } from './useSettings';
 import { useToast } from './useToast';
 
-export type RecordChoice = RecordingKind | 'off';
+type RecordChoice = RecordingKind | 'off';
 
 const SETTING = { show: 'recordShows', practice: 'recordPractice' } as const;
 

@@ -7,8 +7,6 @@ export function useRunningKind(): 'show' | 'practice' | null {
   return useSyncExternalStore(stage.subscribe, () => stage.session()?.script.kind ?? null);
 }
 
-export const useIsShowRunning = () => useRunningKind() === 'show';
-
 /** Redraws every second. */
 export function useSession() {
   const { stage } = useServices();

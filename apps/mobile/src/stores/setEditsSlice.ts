@@ -22,7 +22,7 @@ export interface Step {
   material: Material;
 }
 
-export interface SetEditing {
+interface SetEditing {
   pending: PendingEdits[];
   done: Step[];
   undone: Step[];
@@ -31,7 +31,7 @@ export interface SetEditing {
   failure: string | null;
 }
 
-export const NOT_EDITED: SetEditing = {
+const NOT_EDITED: SetEditing = {
   pending: [],
   done: [],
   undone: [],

@@ -21,7 +21,7 @@ interface Launch {
   size?: keyof typeof WINDOWS;
 }
 
-export interface RunningApp {
+interface RunningApp {
   device: TestDevice;
   /** Closes the app, and starts it again on the same storage with a new store. */
   relaunch(url?: string): Promise<RunningApp>;

@@ -1,4 +1,4 @@
-export type ArchiveProblem =
+type ArchiveProblem =
   | 'notZip'
   | 'notArchive'
   | 'severalArchives'

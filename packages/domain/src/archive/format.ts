@@ -3,7 +3,7 @@ import { count } from '../records/fields';
 import { mediaName } from '../records/mediaName';
 import { ArchiveError } from './archiveError';
 
-export const ARCHIVE_FORMAT = 'comedy-set-notebook';
+const ARCHIVE_FORMAT = 'comedy-set-notebook';
 /** Raise it with any new kind or field, so that an older release refuses rather than drops it. */
 export const ARCHIVE_SCHEMA_VERSION = 1;
 export const DATA_PATH = 'data.json';

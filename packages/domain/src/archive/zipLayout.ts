@@ -13,7 +13,7 @@ const MAX_UNPACK_RATIO = 100;
 const ALWAYS_ALLOWED_BYTES = 256 * 2 ** 20;
 const LEAVES_FOLDER = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)|\0/i;
 
-export interface ZipLayout {
+interface ZipLayout {
   data: ZipEntry;
   /** By their names within media/. */
   media: Map<string, ZipEntry>;

@@ -11,7 +11,7 @@ const NOT_IN_TAG = /[^\p{L}\p{M}\p{N}]+/gu;
 const ONLY_A_GAP = /^[\s,]*$/;
 
 /** How a label is typed after `#`: "crowd work" as "crowd-work". */
-export const hashtagOf = (name: string) => name.replace(NOT_IN_TAG, '-').replace(/^-|-$/g, '');
+const hashtagOf = (name: string) => name.replace(NOT_IN_TAG, '-').replace(/^-|-$/g, '');
 
 export const canBeHashtag = (name: string) => /^\p{L}/u.test(hashtagOf(name));
 
@@ -41,7 +41,7 @@ function withoutTags(line: string, tags: Tag[]): string {
   return from > 0 ? kept.trim() : kept.trimEnd();
 }
 
-export interface Captured {
+interface Captured {
   body: string;
   labelNames: string[];
 }

@@ -38,7 +38,7 @@ export function mergePieces(first: Piece, second: Piece): Piece {
   };
 }
 
-export interface Part {
+interface Part {
   start: number;
   text: string;
 }

@@ -2,7 +2,7 @@ import type { Laugh } from '../records/recording';
 import { lengthMs, type Stretch } from './trim';
 
 /** Enough to hear the punchline that earned the laugh. */
-export const LEAD_IN_MS = 3_000;
+const LEAD_IN_MS = 3_000;
 /** Two marks closer than this are the same laugh. */
 const SAME_LAUGH_MS = 1_000;
 

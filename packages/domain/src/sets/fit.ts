@@ -4,12 +4,12 @@ import type { SetEdit } from './edits';
 import { bestChoice, type Item } from './knapsack';
 import { isBit, totalSeconds, type ResolvedBit, type Timeline } from './timeline';
 
-export const UNRATED_STARS = 3;
+const UNRATED_STARS = 3;
 /** Settles ties for the fewest changes. Too small to outweigh any real difference. */
 const CHANGE_COST = 1e-7;
 
 /** A bit that Fit may add. Retired bits are never offered. */
-export interface FitCandidate {
+interface FitCandidate {
   id: string;
   versionId: string;
   seconds: number;
@@ -25,7 +25,7 @@ export type FitRefusal =
   | { reason: 'everyBitTooLong' | 'alreadyExact' }
   | { reason: 'nothingToAdd'; gapSec: number };
 
-export type Fit = { edits: SetEdit[] } | FitRefusal;
+type Fit = { edits: SetEdit[] } | FitRefusal;
 
 const worth = (seconds: number, meanStars: number | null) => seconds * (meanStars ?? UNRATED_STARS);
 

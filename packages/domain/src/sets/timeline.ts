@@ -27,7 +27,7 @@ export type TimedEntry = ResolvedEntry & {
   setupProblem: 'missing' | 'later' | null;
 };
 
-export type Fill = 'long' | 'exact' | 'short';
+type Fill = 'long' | 'exact' | 'short';
 
 export interface Timeline {
   entries: TimedEntry[];

@@ -4,7 +4,7 @@ import { commentText, personName, sharedItemSchema } from '../records/share';
 
 /** Above any real set's script, and far below what would strain a phone. */
 export const MESSAGE_MAX_BYTES = 4_000_000;
-export const SHARE_FORMAT = 1;
+const SHARE_FORMAT = 1;
 
 const format = v.literal(SHARE_FORMAT);
 

@@ -4,7 +4,7 @@ import { createBandsMeter, FRAME_SAMPLES } from './bands';
 import { createLaughDetector } from './laughs';
 import { msOfSamples } from './pcm';
 
-export interface Analysis {
+interface Analysis {
   peaks: string;
   laughs: Laugh[];
   durationMs: number;

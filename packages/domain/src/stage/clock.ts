@@ -7,7 +7,7 @@ export interface Reading {
 }
 
 /** What is stored, so that the time outlives the app. */
-export interface Checkpoint {
+interface Checkpoint {
   elapsedMs: number;
   wallMs: number;
   paused: boolean;

@@ -18,7 +18,7 @@ export const progressSchema = v.object({
   /** Each step's time up to then, as far as the run has got. */
   spentMs: v.array(count),
 });
-export type Progress = v.InferOutput<typeof progressSchema>;
+type Progress = v.InferOutput<typeof progressSchema>;
 
 export const FIRST_STEP: Progress = { index: 0, sinceMs: 0, spentMs: [] };
 
@@ -44,7 +44,7 @@ export function segmentsOf(steps: Step[], progress: Progress, elapsedMs: number)
   });
 }
 
-export type Pacing = 'long' | 'short' | 'onTime';
+type Pacing = 'long' | 'short' | 'onTime';
 
 const ON_TIME_PERCENT = 10;
 

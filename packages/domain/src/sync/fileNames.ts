@@ -1,7 +1,7 @@
 import type { Stamp } from '../records/stamp';
 
 /** Raise it with any new kind or field, so that an older release waits rather than drops it. */
-export const SYNC_FORMAT = 1;
+const SYNC_FORMAT = 1;
 
 export type SyncFile =
   | { type: 'changes'; name: string; writer: string; hash: string }

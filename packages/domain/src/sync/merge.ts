@@ -9,7 +9,7 @@ export function buildsOn(later: Envelope, earlier: Envelope): boolean {
   return known !== undefined && known >= earlier.stamp;
 }
 
-export interface Merged {
+interface Merged {
   winner: Envelope;
   /** New records that hold what the loser had written. Every device makes the same ones. */
   kept: Envelope[];

@@ -3,7 +3,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { SettingsRow } from './SettingsRow';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   onPress: () => void;
   detail?: string;

@@ -15,7 +15,7 @@ const LEAST_STEP = 5;
 const EVEN_PRESSURE = 0.5;
 const UNDO_STEPS = 100;
 
-export interface PenState {
+interface PenState {
   tool: 'pen' | 'eraser';
   /** Off at first, so that a palm that lands before the pen leaves no mark. */
   fingerDraws: boolean;

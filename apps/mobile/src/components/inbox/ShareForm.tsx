@@ -6,7 +6,7 @@ import { PushedHeader } from '@/components/common/PushedHeader';
 import { Screen } from '@/components/common/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/Checkbox';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';

@@ -1,4 +1,4 @@
-export type KeyAction = 'newBit' | 'capture' | 'search' | 'next' | 'previous' | 'leave' | 'help';
+type KeyAction = 'newBit' | 'capture' | 'search' | 'next' | 'previous' | 'leave' | 'help';
 
 export interface LibraryKeys {
   newBit(): void;

@@ -1,6 +1,6 @@
 import type { BitPage, BitRow } from '@/services/db/bitList';
 
-export interface ListWindow {
+interface ListWindow {
   offset: number;
   limit: number;
 }

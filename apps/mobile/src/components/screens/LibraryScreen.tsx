@@ -16,7 +16,7 @@ import { useSelection } from '@/components/library/useSelection';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { TranscriptHits } from '@/components/transcripts/TranscriptHits';
 import { useTranscriptHits } from '@/components/transcripts/useTranscriptHits';
-import { CheckMark } from '@/components/ui/Checkbox';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useServices } from '@/hooks/useServices';

@@ -41,13 +41,13 @@ export const totalsWords = (totals: Totals) => ({
 
 export const bitName = (title: string) => title || i18n.t('untitledBit');
 
-export interface EntryNote {
+interface EntryNote {
   label: string;
   tone: Tone;
   icon?: IconName;
 }
 
-export function roleText({ opener, closer }: AnyEntry): string {
+function roleText({ opener, closer }: AnyEntry): string {
   if (opener) return t('entry.opener');
   return closer ? t('entry.closer') : '';
 }

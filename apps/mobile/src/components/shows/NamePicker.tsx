@@ -8,7 +8,7 @@ import { SettingsRow } from '@/components/common/SettingsRow';
 import { Sheet } from '@/components/common/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/Checkbox';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Icon } from '@/components/ui/Icon';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SPACE } from '@/theme';

@@ -5,7 +5,7 @@ import type { PageKind } from './RecordPage';
 import { ShowStars } from './ShowStars';
 import { joined, showFigures, showName } from './showText';
 
-export interface Card {
+interface Card {
   id: string;
   title: string;
   figures?: string;

@@ -3,7 +3,7 @@ import type { ShowPlan } from '@notebook/domain/stage/showPlan';
 /** Long enough to be caught by someone who looks at the room more than at the phone. */
 const LIT_SEC = 8;
 
-export interface ShowSignal {
+interface ShowSignal {
   level: 'calm' | 'warned' | 'timeUp';
   /** While a cue lights the screen: the seconds that were left when it was given. */
   litAtRemainingSec: number | null;

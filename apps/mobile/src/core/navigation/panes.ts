@@ -5,7 +5,7 @@ const LIST_MIN_PT = 320;
 const LIST_MAX_PT = 420;
 const LIST_SHARE = 0.32;
 
-export type Panes = 'list' | 'both' | 'detail';
+type Panes = 'list' | 'both' | 'detail';
 
 /** What a wide window shows of a tab, given its root and the screen open on top, if any. */
 export function panesFor(root: Route, top: Route | undefined, windowWidth: number): Panes {

@@ -15,7 +15,7 @@ interface ExportOptions {
   onProgress: OnProgress;
 }
 
-export interface ExportedArchive {
+interface ExportedArchive {
   uri: string;
   name: string;
   /** Files that records name and this device does not hold, such as those yet to sync. */

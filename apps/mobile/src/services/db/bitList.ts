@@ -9,7 +9,7 @@ import { orderQuery, type Stretch } from './bitOrder';
 import { JSON_LIST } from './driver';
 import type { Reader } from './reader';
 
-export { ALL_BITS, BIT_SORTS, type BitFilter, type BitSort } from './bitFilter';
+export { ALL_BITS, BIT_SORTS, type BitFilter } from './bitFilter';
 
 export interface BitRow {
   id: string;
@@ -102,7 +102,7 @@ export async function readMatchingIds(db: Reader, filter: BitFilter): Promise<st
   return (await readStretch<string>(db, whole, 'b.id')).rows;
 }
 
-export interface FitCandidate {
+interface FitCandidate {
   id: string;
   versionId: string;
   seconds: number;

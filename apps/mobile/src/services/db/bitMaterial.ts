@@ -3,7 +3,7 @@ import { sourcesOf, type Source } from '@notebook/domain/search/sources';
 import { groupBy } from '@/utils/collections';
 import type { Reader } from './reader';
 
-export interface BitMaterial {
+interface BitMaterial {
   bit: Stored<'bit'>;
   versions: Stored<'version'>[];
   sources: Source[];

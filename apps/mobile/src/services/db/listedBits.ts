@@ -1,7 +1,7 @@
 import { JSON_LIST } from './driver';
 import { byId, type Reader } from './reader';
 
-export interface ListedBit {
+interface ListedBit {
   id: string;
   /** The version that the Library shows, and its length. */
   versionId: string;

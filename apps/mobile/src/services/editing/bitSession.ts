@@ -38,7 +38,7 @@ export interface BitOutline {
   shown: VersionDetails;
   pageKey: string;
 }
-export type BitState =
+type BitState =
   | BitOutline
   | { phase: 'loading' | 'missing' | 'inTrash' }
   | { phase: 'unreadable'; cause: string };

@@ -1,4 +1,4 @@
-export type ProblemCause =
+type ProblemCause =
   | 'tooLarge'
   | 'empty'
   | 'binary'

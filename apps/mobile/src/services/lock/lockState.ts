@@ -2,7 +2,7 @@ import type { Reading } from '@notebook/domain/stage/clock';
 
 const AWAY_MS = 60_000;
 
-export interface LockState {
+interface LockState {
   locked: boolean;
   /** False from a locked launch until the first unlock. */
   wasOpened: boolean;
@@ -11,7 +11,7 @@ export interface LockState {
   leftAt: Reading | null;
 }
 
-export type LockEvent =
+type LockEvent =
   { type: 'unlocked' } | { type: 'moved'; active: boolean; now: Reading; enabled: boolean };
 
 export const lockAtLaunch = (enabled: boolean): LockState => ({

@@ -27,7 +27,7 @@ export async function ensureLabels(tx: Transaction, names: string[]): Promise<st
 }
 
 /** Moves the bits of some labels, those in Trash too, to another, and deletes the emptied ones. */
-export async function mergeLabels(tx: Transaction, fromIds: string[], intoId: string) {
+async function mergeLabels(tx: Transaction, fromIds: string[], intoId: string) {
   const merged = fromIds.filter((id) => id !== intoId);
   for (const bit of await tx.referring('bit', merged, { withDeleted: true })) {
     const labelIds = bit.labelIds.map((id) => (merged.includes(id) ? intoId : id));

@@ -21,7 +21,7 @@ export type Trouble =
   /** It ended without being asked to. */
   | { type: 'cutShort'; error?: unknown };
 
-export interface RecorderState {
+interface RecorderState {
   phase: 'idle' | 'starting' | 'rolling' | 'stopping';
   take: Take | null;
   viewfinder: Viewfinder | null;
@@ -30,7 +30,7 @@ export interface RecorderState {
   unsaved: { take: Take; error?: unknown }[];
 }
 
-export type SaveResult =
+type SaveResult =
   { type: 'saved' | 'recovered' | 'empty'; take: Take } | { type: 'failed'; error: unknown };
 
 export type Recorder = ReturnType<typeof createRecorder>;

@@ -7,7 +7,7 @@ import type { Transaction } from '../db/transaction';
 import { bitIdsOf } from './readSet';
 
 /** The tight five. */
-export const DEFAULT_TARGET_SEC = 300;
+const DEFAULT_TARGET_SEC = 300;
 
 export function createSet(tx: Transaction, fields: Partial<SetList> & { name: string }): SetList {
   const set: SetList = {

@@ -12,7 +12,7 @@ export interface Contact {
 }
 
 /** It stays on this device, since a folder that one device picked means nothing to another. */
-export interface AddressBook {
+interface AddressBook {
   ownName: string;
   contacts: Contact[];
   /** The contact that each share goes through. No other can speak for that share. */

@@ -4,7 +4,7 @@ import { dayOf } from '@notebook/domain/time/day';
 import type { Reader } from '../db/reader';
 import type { Transaction } from '../db/transaction';
 
-export interface NewShow extends Partial<
+interface NewShow extends Partial<
   Pick<Show, 'id' | 'setId' | 'snapshot' | 'stageSec' | 'recordingIds'>
 > {
   /** The show is dated by the local day that this falls on. Now, if left out. */

@@ -13,7 +13,7 @@ const FILE_MAX_CHARS = 2_000_000;
 /** Each commit rewrites much of the indexes, but a save has to wait behind a larger one. */
 const FULL_FILES_PER_WRITE = 4;
 
-export type ChangesFile = Extract<SyncFile, { type: 'changes' }>;
+type ChangesFile = Extract<SyncFile, { type: 'changes' }>;
 
 const fileSchema = v.object({ records: v.array(v.unknown()) });
 

@@ -8,7 +8,7 @@ import type { Mark, Node, Schema } from '@tiptap/pm/model';
 import { GAP, PHRASE } from './schema';
 
 /** Where something stands: `from` and `to` in the document, `start` and `end` in the plain text. */
-export interface Place {
+interface Place {
   from: number;
   to: number;
   start: number;

@@ -7,7 +7,7 @@ import { linesSlice } from './paste';
 import { declareSpans, spansIn } from './phrasePlugin';
 import { PHRASE } from './schema';
 
-export type PhraseTarget =
+type PhraseTarget =
   | { kind: 'existing'; spanId: string }
   | { kind: 'new'; from: number; to: number }
   | { kind: 'overlap' }
