@@ -14,8 +14,7 @@ import { captureFromLink, forgetLink, saveCaptures } from '@/services/material/c
 import type { ScreenProps } from '@/utils/routeParams';
 
 export function CaptureScreen({ route }: ScreenProps<'Capture'>) {
-  // A link that repeats `text` gives a list.
-  const text = [route.params?.text ?? ''].flat().join('\n');
+  const text = route.params?.text ?? '';
   if (text.trim() === '') return <SpokenCapture recordingId={route.params?.recordingId} />;
   return <TextCapture text={text} />;
 }

@@ -17,10 +17,18 @@ type AnyState = Parameters<typeof getPathFromState>[0];
 // A path names one screen, whichever tab holds it, so paths are matched without the nesting.
 const flat = { screens: Object.fromEntries(ALL_ROUTES.map(({ name, path }) => [name, path])) };
 
+/** A parameter that is repeated arrives as a list, and one with no value as null. */
+const asText = (params: object) =>
+  Object.fromEntries(
+    Object.entries(params).flatMap(([name, value]) =>
+      value === undefined ? [] : [[name, [value].flat().join('\n')]],
+    ),
+  );
+
 function screenAt(path: string) {
   try {
     const found = getStateFromPath(path, flat)?.routes[0];
-    return found && { name: found.name, params: found.params };
+    return found && { name: found.name, params: found.params && asText(found.params) };
   } catch (error) {
     if (error instanceof URIError) return undefined;
     throw error;
