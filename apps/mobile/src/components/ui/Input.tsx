@@ -7,6 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { useTextLimit } from '@/hooks/useTextLimit';
 import { CONTROL_HEIGHT_PT, CORNER, SPACE, useStyles, useTheme, type Theme } from '@/theme';
 
 export interface InputProps extends TextInputProps {
@@ -22,6 +23,7 @@ export interface InputProps extends TextInputProps {
 export function Input({ invalid, leading, trailing, boxStyle, style, ...rest }: InputProps) {
   const styles = useStyles(makeStyles);
   const { colors, accent, scheme } = useTheme();
+  const limit = useTextLimit(rest);
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, boxStyle, focused && styles.focused, invalid && styles.invalid]}>
@@ -33,6 +35,7 @@ export function Input({ invalid, leading, trailing, boxStyle, style, ...rest }: 
         keyboardAppearance={scheme}
         aria-invalid={invalid}
         {...rest}
+        {...limit}
         onFocus={(event) => {
           setFocused(true);
           rest.onFocus?.(event);
