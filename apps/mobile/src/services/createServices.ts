@@ -5,6 +5,7 @@ import { startAutosave } from './drafts/autosave';
 import { createDraftStore, type DraftStorage } from './drafts/draftStore';
 import { recoverDrafts } from './drafts/recordDrafts';
 import { createHearingRunner } from './hearing/runner';
+import { dropUnclaimedMedia } from './media/expectedMedia';
 import type { MediaStore } from './media/mediaStore';
 import { createRecorder } from './recording/recorder';
 import type { Services } from './services';
@@ -25,6 +26,8 @@ export async function createServices(
   const drafts = createDraftStore(draftStorage);
   const autosave = await startAutosave(notebook, drafts);
   await recoverDrafts({ notebook, drafts });
+  // Tidying up never keeps the notebook shut. The next launch tries again.
+  await dropUnclaimedMedia({ notebook, media }).catch(() => undefined);
   const stage = createStage(drafts, () => readClocks(environment.now));
   const recorder = createRecorder({ ...environment, notebook, drafts, media }, loadEquipment);
   async function erase() {

@@ -4,6 +4,7 @@ import { merge } from '@notebook/domain/sync/merge';
 import { markRestored } from '../db/restored';
 import type { Transaction } from '../db/transaction';
 import { mergeNamesakeLabels } from '../material/labels';
+import { expectMedia } from '../media/expectedMedia';
 import type { Services } from '../services';
 import type { CheckedArchive } from './checkArchive';
 import { compareRecords, readNamesakes, type Compared } from './compareRecords';
@@ -54,6 +55,10 @@ export async function restoreArchive(
   const progressOf = (size: number) => (done: number) =>
     onProgress((bytesDone + done * size) / totalBytes);
 
+  await expectMedia(
+    { notebook },
+    wanted.map(([name]) => name),
+  );
   const added = new Set<string>();
   let inUse = new Set<string>();
   try {

@@ -263,6 +263,26 @@ test.each([
   expect(await contentOf(device)).toEqual({ records: {}, files: [], rows: [] });
 });
 
+test('files of a restore that was cut off go at the next launch, and those of a whole one stay', async () => {
+  const { zip } = await exportedSample();
+  const device = await testDevice();
+  const archive = await check(device, zip);
+  await new Promise((stored) => {
+    const storeMedia = (...file) => archive.zip.storeMedia(...file).then(() => new Promise(stored));
+    void restoreArchive(
+      device,
+      { ...archive, zip: { ...archive.zip, storeMedia } },
+      { onProgress },
+    );
+  });
+  expect(await device.media.list()).toEqual(['take.m4a']);
+  const relaunched = await device.relaunch();
+  expect(await relaunched.media.list()).toEqual([]);
+
+  await restore(relaunched, zip);
+  expect(await (await relaunched.relaunch()).media.list()).toEqual(['take.m4a']);
+});
+
 test('a disk that fills up after the first batch leaves no record and no file', async () => {
   const { device: source } = await exportedSample();
   await source.notebook.write((tx) => {
