@@ -1,0 +1,14 @@
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+import flows from '../../playwright.config.mjs';
+
+export default defineConfig({
+  ...flows,
+  testDir: '.',
+  testMatch: '*.fault.ts',
+  timeout: 180_000,
+  expect: { timeout: 90_000 },
+  workers: 2,
+  webServer: { ...flows.webServer, cwd: path.join(import.meta.dirname, '../..') },
+  projects: flows.projects?.filter(({ name }) => name === 'desktop'),
+});
