@@ -3,8 +3,8 @@ export type RouteParams = {
   Library: undefined;
   /** `recordingId` is set once a spoken idea is being recorded. */
   Capture: { text?: string; recordingId?: string } | undefined;
-  /** `fullWidth` stands in for the route's own while the drawing is open. */
   Import: undefined;
+  /** `fullWidth` stands in for the route's own while the drawing is open. */
   Bit: { bitId: string; fullWidth?: number; versionId?: string; query?: string; isNew?: boolean };
   Sets: undefined;
   Set: { setId: string };
