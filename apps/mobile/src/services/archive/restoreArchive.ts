@@ -1,7 +1,7 @@
 import type { Envelope } from '@notebook/domain/records/envelope';
 import { mediaOf } from '@notebook/domain/records/kinds';
 import { merge } from '@notebook/domain/sync/merge';
-import { markRestored } from '../db/restored';
+import { markRestored, type RestoredRecord } from '../db/restored';
 import type { Transaction } from '../db/transaction';
 import { mergeNamesakeLabels } from '../material/labels';
 import { expectMedia } from '../media/expectedMedia';
@@ -71,10 +71,8 @@ export async function restoreArchive(
     inUse = await notebook.write(async (tx) => {
       const used = new Set<string>();
       const namesakes = await readNamesakes(tx);
-      // Marked a batch late, so that the next one is parsed while the database writes.
-      let stored: Envelope[] = [];
+      const marks: RestoredRecord[] = [];
       await readRecords(zip, data, async (batch, done) => {
-        await markRestored(tx, stored);
         for (const compared of await compareRecords(tx, batch, namesakes)) {
           const { own } = compared;
           // An edit made since the question was asked is not covered by its answer.
@@ -85,10 +83,11 @@ export async function restoreArchive(
           for (const name of record?.data ? mediaOf(record.kind, record.data) : []) used.add(name);
         }
         await tx.flush();
-        stored = batch;
+        marks.push(...batch.map(({ kind, id, deleted }) => ({ kind, id, deleted })));
         progressOf(data.size)(done);
       });
-      await markRestored(tx, stored);
+      // Last, since between batches it would make the search index write out what it gathers.
+      await markRestored(tx, marks);
       await mergeNamesakeLabels(tx);
       return used;
     });

@@ -12,7 +12,9 @@ import type { Transaction } from './transaction';
  */
 const KEY = "'restored/' || r.n";
 
-export async function markRestored(tx: Transaction, archived: Envelope[]): Promise<void> {
+export type RestoredRecord = Pick<Envelope, 'kind' | 'id' | 'deleted'>;
+
+export async function markRestored(tx: Transaction, archived: RestoredRecord[]): Promise<void> {
   const stamp = tx.newStamp();
   for (const [kind, ofKind] of groupBy(archived, (record) => record.kind)) {
     for (const [deleted, group] of groupBy(ofKind, (record) => record.deleted)) {

@@ -59,6 +59,7 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
   const wordsPerMinute = await readPace(db);
 
   const rows: SqlValue[][] = [];
+  const figures: SqlValue[][] = [];
   const documents: SqlValue[][] = [];
   const titles: SqlValue[][] = [];
   for (const { bit, versions, sources } of await readMaterial(db, bits)) {
@@ -70,6 +71,8 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
     const words = countSpokenWords(version.body);
     const record = records[bit.id] ?? NO_RATINGS;
     const afterTitle = bit.title.trim() ? version.body : version.body.replace(/\S.*/, '');
+    const { seconds } = lengthOf({ words, targetSec: version.targetSec }, wordsPerMinute);
+    figures.push([n, seconds, bit.status, record.count, record.mean, bit.createdAt, bit.updatedAt]);
     rows.push([
       n,
       bit.id,
@@ -82,7 +85,7 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
       bit.callbackToBitId,
       words,
       version.targetSec,
-      lengthOf({ words, targetSec: version.targetSec }, wordsPerMinute).seconds,
+      seconds,
       record.count,
       record.mean,
       bit.createdAt,
@@ -98,10 +101,8 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
     { sql: 'DELETE FROM bit_search WHERE rowid = ?', rows: stale },
     { sql: 'DELETE FROM bit_title_search WHERE rowid = ?', rows: stale },
     { sql: 'INSERT INTO bit_rows VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', rows },
-    {
-      sql: `${COPY_FIGURES} WHERE n IN ${JSON_LIST}`,
-      rows: [[JSON.stringify(rows.map(([n]) => n))]],
-    },
+    // Row by row: before a statement that writes several, FTS5 writes out all it has gathered.
+    { sql: 'INSERT INTO bit_figures VALUES (?, ?, ?, ?, ?, ?, ?)', rows: figures },
     { sql: 'INSERT INTO bit_search (rowid, text) VALUES (?, ?)', rows: documents },
     { sql: 'INSERT INTO bit_title_search (rowid, text) VALUES (?, ?)', rows: titles },
   ];
