@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, type ReactElement, type RefObject } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { BitRow } from '@/services/db/bitList';
 
@@ -21,6 +21,14 @@ const DRAW_AHEAD_PT = 250;
 /** Each key in the search box redraws every row, so little is drawn out of sight until it moves. */
 const DRAW_AHEAD_AT_REST_PT = 50;
 
+/** In a browser the list's own scroller is an animated view twice over, redrawn for each row. */
+const PLAIN_SCROLLER = Platform.select({
+  web: { renderScrollComponent: ScrollView, scrollEventThrottle: 16 },
+});
+
+/** So that a row which comes into view is painted without its neighbours. */
+const CONTAINED = Platform.select({ web: { contain: 'content' } as ViewStyle });
+
 /** By position, so that the list stays put when an edited bit moves to its top. */
 const slotKey = (_row: BitRow | null, index: number) => String(index);
 
@@ -34,7 +42,9 @@ export const BitList = memo(function BitList({
 }: BitListProps) {
   const renderItem = useCallback<ListRenderItem<BitRow | null>>(
     ({ item, index }) => (
-      <View id={`${id}-${index}`}>{item ? renderRow(item) : <Skeleton rows={1} />}</View>
+      <View id={`${id}-${index}`} style={CONTAINED}>
+        {item ? renderRow(item) : <Skeleton rows={1} />}
+      </View>
     ),
     [id, renderRow],
   );
@@ -47,6 +57,7 @@ export const BitList = memo(function BitList({
       keyExtractor={slotKey}
       renderItem={renderItem}
       drawDistance={atRest ? DRAW_AHEAD_AT_REST_PT : DRAW_AHEAD_PT}
+      {...PLAIN_SCROLLER}
       onScroll={follow}
       onEndReached={follow}
       onEndReachedThreshold={0}
