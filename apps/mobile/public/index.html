@@ -32,8 +32,8 @@
       #root {
         display: flex;
       }
-      /* See components/ui/flat.ts. */
-      #root [data-flat] * {
+      /* See components/ui/flat.ts. A focus ring is positioned in its control. */
+      #root [data-flat] :not(:focus-visible) {
         position: static;
         z-index: auto;
       }
