@@ -38,7 +38,11 @@ for (const [index, [name, { make, message, again }]] of Object.entries(JOBS).ent
     await press();
     await expect(page.getByText(message).first()).toBeVisible();
     // Sync goes in steps and keeps trying, so its file is not at rest.
-    if (name !== 'sync') expect((await disk.inspect()).records).toEqual(own);
+    if (name !== 'sync') {
+      const { records } = await disk.inspect();
+      expectKept(records, own);
+      expect(records.length).toBe(own.length);
+    }
 
     await makeRoom();
     await (again ? byId(page, again).click() : press());

@@ -7,11 +7,14 @@ import { inChunks } from '@/utils/collections';
 import { makeCorpus, type Note } from '../../bench/lib/corpus';
 
 const WRITTEN_AT = Date.UTC(2026, 0, 1);
+const DISTINCT_NOTES = 500;
 const RECORDS_PER_FILE = 1_000;
 
-const written = new Map<number, Note[]>();
-const notesOf = (bits: number) =>
-  written.get(bits) ?? written.set(bits, makeCorpus(bits).notes).get(bits)!;
+let corpus: Note[] | undefined;
+function notesOf(bits: number): Note[] {
+  const notes = (corpus ??= makeCorpus(DISTINCT_NOTES).notes);
+  return Array.from({ length: bits }, (_, index) => notes[index % DISTINCT_NOTES]!);
+}
 
 /** The records of a library that another device wrote. */
 export function library(bits: number, device: string): Envelope[] {
