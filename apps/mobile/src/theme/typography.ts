@@ -1,4 +1,5 @@
 import { Platform, type TextStyle } from 'react-native';
+import { PAGE_TEXT_SCALE } from './pageTextScale';
 
 export const BIT_FONTS = ['serif', 'sans', 'mono'] as const;
 export type BitFont = (typeof BIT_FONTS)[number];
@@ -16,13 +17,19 @@ export const FONTS = Platform.select<Record<BitFont, string>>({
   default: CSS_FONTS,
 });
 
+/** Every size of text goes through this, so that it follows the browser's font size setting. */
+export const textSize = (fontSize: number, lineHeight: number) => ({
+  fontSize: fontSize * PAGE_TEXT_SCALE,
+  lineHeight: lineHeight * PAGE_TEXT_SCALE,
+});
+
 const face = (
   fontFamily: string,
   fontSize: number,
   lineHeight: number,
   fontWeight: TextStyle['fontWeight'],
   more?: TextStyle,
-): TextStyle => ({ fontFamily, fontSize, lineHeight, fontWeight, ...more });
+): TextStyle => ({ fontFamily, ...textSize(fontSize, lineHeight), fontWeight, ...more });
 
 const capitals = (letterSpacing: number): TextStyle => ({
   letterSpacing,

@@ -2,6 +2,9 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH_PT, SPACE, useTheme } from '@/theme';
+import { TextRoom } from './TextRoom';
+
+const LEAST_HEIGHT_PT = 360;
 
 /** True where the tab bar lies under the screen and so already clears the home bar. */
 export const AboveTabBarContext = createContext(false);
@@ -15,11 +18,14 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Scrolls the content in a padded column, as for a form. Leave off around a FlashList. */
   scroll?: boolean;
+  /** The height that it needs at the usual text size. With large text it scrolls to get it. */
+  leastHeight?: number;
   children?: ReactNode;
   testID?: string;
 }
 
-export function Screen({ ground, header, footer, scroll, children, testID }: ScreenProps) {
+export function Screen(props: ScreenProps) {
+  const { ground, header, footer, scroll, leastHeight = LEAST_HEIGHT_PT, children, testID } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(AboveTabBarContext);
@@ -43,16 +49,16 @@ export function Screen({ ground, header, footer, scroll, children, testID }: Scr
           },
         ]}
       >
-        {scroll ? <View style={styles.readingWidth}>{header}</View> : header}
-        {scroll ? (
+        {scroll ? (<>
+<View style={styles.readingWidth}>{header}</View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.readingWidth, styles.column]}
           >
             {children}
-          </ScrollView>
+          </ScrollView></>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <TextRoom leastHeight={leastHeight}>{header}<View style={styles.fill}>{children}</View></TextRoom>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Press } from '@/components/ui/Press';
-import { CORNER, SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
+import { CORNER, SPACE, TARGET_PT, textSize, useStyles, type Theme } from '@/theme';
 import { GROWS_WITH_TEXT } from './growsWithText';
 
 interface AlternateRowProps {
@@ -98,7 +98,7 @@ const makeStyles = ({ accent, type }: Theme) =>
       borderRadius: CORNER.field,
     },
     wording: { flex: 1, gap: SPACE.xs },
-    input: { fontFamily: type.reading.fontFamily, fontSize: 17, lineHeight: 22, minHeight: 46 },
+    input: { fontFamily: type.reading.fontFamily, ...textSize(17, 22), minHeight: 46 },
     activeBox: { backgroundColor: accent.highlight, borderColor: accent.line },
     figures: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.xs },
   });

@@ -152,7 +152,7 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
         )}
         {detailsBeside && (
           <ScrollView
-            role="complementary"
+            role="region"
             aria-label={t('details.title')}
             keyboardShouldPersistTaps="handled"
             style={styles.side}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
+import { SPACE, TARGET_PT, textSize, useStyles, useTheme, type Theme } from '@/theme';
 import { GROWS_WITH_TEXT } from './growsWithText';
 
 /** The count appears only when the limit is near enough to matter. */
@@ -64,5 +64,5 @@ const makeStyles = ({ colors, type }: Theme) =>
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
-    long: { fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
+    long: { ...textSize(19, 24), letterSpacing: -0.2 },
   });

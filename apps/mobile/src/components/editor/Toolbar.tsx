@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
-import { CORNER, FONTS, SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
+import { CORNER, FONTS, SPACE, TARGET_PT, textSize, useStyles, type Theme } from '@/theme';
 import type { CaretState, PageCommand } from './page/protocol';
 
 interface ToolbarProps {
@@ -90,7 +90,7 @@ const makeStyles = ({ colors, accent }: Theme) =>
     target: { width: TARGET_PT, minHeight: TARGET_PT, padding: SPACE.xs },
     key: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.cell },
     keyOn: { backgroundColor: accent.fill },
-    letter: { fontFamily: FONTS.serif, fontSize: 19, lineHeight: 24 },
+    letter: { fontFamily: FONTS.serif, ...textSize(19, 24) },
     bold: { fontWeight: '700' },
     italic: { fontStyle: 'italic' },
     underline: { textDecorationLine: 'underline' },

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
 import { Tag } from '@/components/ui/Tag';
-import { SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
+import { SPACE, TARGET_PT, textSize, useStyles, type Theme } from '@/theme';
 import type { PieceEdits } from './useReview';
 
 const SHOWN_MAX_CHARS = 600;
@@ -102,7 +102,7 @@ const makeStyles = ({ colors }: Theme) =>
     },
     title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: TARGET_PT },
     shrinks: { flexShrink: 1 },
-    body: { fontSize: 16, lineHeight: 23 },
+    body: textSize(16, 23),
     tags: { flexDirection: 'row', gap: SPACE.xs, paddingTop: SPACE.xs },
     actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginEnd: -SPACE.sm },
     number: { flexGrow: 1 },

@@ -23,7 +23,7 @@ import { useAppDispatch, useServices } from '@/hooks/useServices';
 import { TYPED_DRAFT_KEY } from '@/services/material/capture';
 import { captureFocused, selectCaptureFocusWanted } from '@/stores/captureSlice';
 import { useLabelsQuery } from '@/stores/libraryApi';
-import { CONTROL_HEIGHT_PT, SPACE, useStyles, type Theme } from '@/theme';
+import { CONTROL_HEIGHT_PT, SPACE, textSize, useStyles, type Theme } from '@/theme';
 import { GROWING_PROPS, useGrowth } from './growingInput';
 
 const SUGGESTIONS_MAX = 8;
@@ -187,8 +187,7 @@ const makeStyles = ({ colors, type }: Theme) =>
       maxHeight: FIELD_MAX_PT,
       paddingVertical: 13,
       fontFamily: type.reading.fontFamily,
-      fontSize: 17,
-      lineHeight: 22,
+      ...textSize(17, 22),
     },
     save: { alignSelf: 'flex-end', margin: 2 },
   });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LengthField } from '@/components/common/LengthField';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { SPACE, useStyles, type Theme } from '@/theme';
+import { SPACE, textSize, useStyles, type Theme } from '@/theme';
 import { SetState } from './SetState';
 import { totalsWords } from './setText';
 import { TimeBar } from './TimeBar';
@@ -93,7 +93,7 @@ const makeStyles = ({ colors }: Theme) =>
     row: { flexDirection: 'row', gap: SPACE.md },
     total: { flex: 1, gap: 5 },
     clockLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
-    clock: { fontSize: 40, lineHeight: 48 },
+    clock: textSize(40, 48),
     target: { width: 128 },
     closer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
     shrinks: { flexShrink: 1 },

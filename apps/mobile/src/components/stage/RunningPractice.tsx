@@ -14,7 +14,7 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
 import type { Session } from '@/services/stage/stage';
-import { CORNER, READING_WIDTH_PT, SPACE, useStyles, type Theme } from '@/theme';
+import { CORNER, READING_WIDTH_PT, SPACE, textSize, useStyles, type Theme } from '@/theme';
 import { shownTitle, wordsUnderTitle } from './stageText';
 
 interface PracticeClockProps {
@@ -185,7 +185,7 @@ const makeStyles = ({ colors }: Theme) =>
       borderColor: colors.outline,
       backgroundColor: colors.card,
     },
-    figures: { fontSize: 36, lineHeight: 44 },
+    figures: textSize(36, 44),
     words: { gap: SPACE.md, paddingVertical: SPACE.sm },
     controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
     control: { flexGrow: 1, flexBasis: 130 },

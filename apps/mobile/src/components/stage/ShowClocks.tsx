@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { Ink } from '@/components/ui/ink';
+import { textSize } from '@/theme';
 import { CLOCK_GAP_PT, CLOCK_LINE_HEIGHT, clockLayout, OVER_SCALE } from './clockLayout';
 
 interface BigClockProps {
@@ -96,5 +97,5 @@ const styles = StyleSheet.create({
   },
   sideBySide: { flexDirection: 'row', justifyContent: 'space-evenly' },
   clock: { alignItems: 'center' },
-  caption: { fontSize: 16, lineHeight: 22 },
+  caption: textSize(16, 22),
 });

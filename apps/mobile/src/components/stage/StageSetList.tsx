@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
-import { CORNER, SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
+import { CORNER, SPACE, TARGET_PT, textSize, useStyles, type Theme } from '@/theme';
 import { shownTitle } from './stageText';
 
 /** Below this height, as on a phone on its side, the collapsed list gets one line. */
@@ -84,5 +84,5 @@ const makeStyles = ({ colors }: Theme) =>
       borderTopWidth: 1,
       borderTopColor: colors.separator,
     },
-    label: { fontSize: 36, lineHeight: 44 },
+    label: textSize(36, 44),
   });

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCloudRounds } from '@/hooks/useCloud';
 import { useRunningHearing } from '@/hooks/useHearing';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -48,6 +49,14 @@ function TabScreens({ route }: { route: { name: string } }) {
         />
       ))}
     </TabStack.Navigator>
+  );
+}
+
+function FullScreen(props: ComponentProps<typeof RouteScreen>) {
+  return (
+    <View role="main" style={{ flex: 1 }}>
+      <RouteScreen {...props} />
+    </View>
   );
 }
 
@@ -121,7 +130,7 @@ export function Navigation() {
             <Root.Screen
               key={name}
               name={name}
-              component={RouteScreen}
+              component={FullScreen}
               options={{ title: t(title) }}
             />
           ))}

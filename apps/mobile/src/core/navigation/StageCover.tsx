@@ -41,6 +41,7 @@ export function StageCover({ children }: { children: ReactNode }) {
       </View>
       {running && (
         <View
+          role="main"
           aria-hidden={locked && !isShow}
           style={[StyleSheet.absoluteFill, !isShow && behindLock]}
         >

@@ -41,16 +41,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       // Its height as a rail must not be taken for its height as a bar.
       key={String(wide)}
       onLayout={wide ? undefined : ({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      role="tablist"
-      aria-label={t('tabs.label')}
-      aria-orientation={wide ? 'vertical' : 'horizontal'}
+      role="navigation"
       style={
         wide
           ? [styles.rail, { paddingTop: insets.top + SPACE.md }]
           : [styles.bar, { paddingBottom: Math.max(insets.bottom, SPACE.xs) }]
       }
     >
-      {TABS.map(({ name, icon, activeIcon, routes: [root] }) => {
+<View role="tablist" aria-label={t('tabs.label')} aria-orientation={wide ? 'vertical' : 'horizontal'} style={wide ? styles.column : styles.row}>
+{TABS.map(({ name, icon, activeIcon, routes: [root] }) => {
         const active = name === current.name;
         return (
           <Press
@@ -75,6 +74,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           </Press>
         );
       })}
+</View>
     </View>
   );
 }
@@ -87,7 +87,6 @@ const makeStyles = ({ colors, accent }: Theme) =>
       start: 0,
       end: 0,
       bottom: 0,
-      flexDirection: 'row',
       paddingTop: SPACE.xs,
       paddingHorizontal: SPACE.sm,
       borderTopWidth: 1,
@@ -96,13 +95,15 @@ const makeStyles = ({ colors, accent }: Theme) =>
     },
     rail: {
       width: RAIL_WIDTH_PT,
-      gap: SPACE.xs,
       paddingHorizontal: SPACE.sm,
       borderEndWidth: 1,
       borderColor: colors.outline,
       backgroundColor: colors.page,
     },
-    share: { flex: 1 },
+    row: { flexDirection: 'row' },
+    column: { gap: SPACE.xs },
+    // By content, so that a long label borrows from a short one.
+    share: { flexGrow: 1, minWidth: TARGET_PT },
     tab: {
       alignItems: 'center',
       gap: SPACE.xs,

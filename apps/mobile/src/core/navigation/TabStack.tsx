@@ -53,7 +53,7 @@ function TabStackNavigator(props: NativeStackNavigatorProps) {
   const { nothingOpen } = root;
 
   return render(
-    <View style={[styles.panes, !showing && styles.otherTab]}>
+    <View role="main" style={[styles.panes, !showing && styles.otherTab]}>
       {wide && (
         <View aria-hidden={panes === 'detail'} style={listStyles[panes]}>
           {view.descriptors[first!.key]!.render()}
