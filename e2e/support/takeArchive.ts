@@ -3,16 +3,17 @@ import type { Page } from '@playwright/test';
 import { importArchive, writeArchive } from './archive';
 
 interface Take {
+  id?: string;
   file: string;
   bytes: Uint8Array<ArrayBuffer>;
   durationMs: number;
 }
 
-/** From Settings, brings in sound as a show's recording with the id "take", not yet analysed. */
+/** From Settings, brings in sound as a show's recording (by default "take"), not yet analysed. */
 export async function importTake(page: Page, zipPath: string, { bytes, ...take }: Take) {
   const data = newRecording({
-    ...take,
     id: 'take',
+    ...take,
     kind: 'audio',
     source: 'show',
     createdAt: 1e12,

@@ -48,7 +48,6 @@ export const test = base.extend<{ guide: Guide }>({
   guide: async ({ page }, use, { project }) => {
     const found: string[] = [];
     const dialogs = page.locator('dialog[open]');
-    const toast = byId(page, 'toast');
 
     async function press(...ids: string[]) {
       for (const id of ids) {
@@ -62,11 +61,9 @@ export const test = base.extend<{ guide: Guide }>({
       const note = (faults: string[]) => found.push(...faults.map((text) => `${name}: ${text}`));
       for (const colorScheme of project.metadata.axe ? (['dark', 'light'] as const) : []) {
         await page.emulateMedia({ colorScheme });
-        await settle(page);
+        await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
         note(await violations(page));
       }
-      // A toast lies over the screen on purpose.
-      if (await toast.count()) await toast.getByRole('button', { name: 'Dismiss' }).click();
       note(await page.evaluate(layoutFaults));
       await page.screenshot({ path: `.cache/tour/${project.name}/${name}.png` });
     }

@@ -8,6 +8,8 @@ export function layoutFaults(): string[] {
   const CONTROLS = `button, input, textarea, ${ROLES.map((role) => `[role=${role}]`).join()}`;
   /** A row may shorten the user's own words, since what it opens shows them whole. */
   const SUMMARIES = '[data-testid$=-row], [data-testid$=-entry], [data-testid=live-set-list]';
+  /** What stands over something else on purpose. */
+  const RAISED = '[data-testid=toast], [data-testid=set-row-menu], [role=slider]';
 
   const scope = [...document.querySelectorAll('dialog[open]')].at(-1) ?? document.body;
   const faults = new Set<string>();
@@ -18,7 +20,7 @@ export function layoutFaults(): string[] {
   };
   const isShown = (element: Element) =>
     element.checkVisibility({ visibilityProperty: true, opacityProperty: true }) &&
-    !element.closest('[aria-hidden=true], [data-testid=announcements], [data-unseen]');
+    !element.closest('[aria-hidden=true], [data-testid=announcements]');
   const shown = (selector: string) => [...scope.querySelectorAll(selector)].filter(isShown);
 
   /** What its ancestors leave of a box. Reports any part that no scrolling brings into view. */
@@ -75,8 +77,7 @@ export function layoutFaults(): string[] {
       const down = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
       if (across <= SLACK_PX || down <= SLACK_PX) continue;
       if (a.owner.contains(b.owner) || b.owner.contains(a.owner)) continue;
-      // A trim handle stands on its waveform.
-      if (a.owner.role === 'slider' && b.owner.role === 'slider') continue;
+      if (a.owner.closest(RAISED) !== b.owner.closest(RAISED)) continue;
       report(`overlaps "${b.owner.ariaLabel ?? b.owner.textContent.slice(0, 20)}"`, a.owner);
     }
   });

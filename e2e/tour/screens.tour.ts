@@ -40,8 +40,10 @@ test('a bit', async ({ page, guide }) => {
   await guide.sheet('versions', 'version-menu');
   await guide.sheet('version-rename', 'version-menu', 'version-rename');
   await guide.sheet('version-compare', 'version-menu', 'version-compare');
-  await guide.stop('bit-phrases', 'alternates-open');
-  await guide.sheet('bit-alternates', 'phrase-row');
+  await guide.sheet('bit-alternates', 'alternates-open');
+  await byId(page, 'version-option').last().click();
+  await guide.sheet('bit-phrases', 'alternates-open');
+  await guide.press('version-option');
   if (await byId(page, 'bit-details').count()) await guide.stop('bit-details', 'bit-details');
   await guide.sheet('bit-callback', 'callback-choose');
   if (isWide(page)) await guide.stop('drawing', 'drawing-open');
@@ -63,14 +65,20 @@ test('sets', async ({ page, guide }) => {
   await byId(page, 'set-target').fill('0:30');
   await page.keyboard.press('Enter');
   await guide.stop('set-too-long');
+  await byId(page, 'set-entry').getByRole('button').first().press('Delete');
+  await expect(byId(page, 'toast')).toBeVisible();
+  // The toast must not stand in its way.
+  await byId(page, 'set-undo').click({ trial: true, timeout: 3_000 });
+  await guide.stop('set-toast');
   await guide.stop('set-empty', ...(isWide(page) ? ['tab-sets'] : ['back']), 'set-new');
 });
 
-test('the stage', async ({ guide }) => {
+test('the stage', async ({ page, guide }) => {
   await guide.visit('practice-result', '/practice/run', 'practice-segment');
   await guide.visit('practice', '/practice?setId=five', 'practice-start');
   await guide.stop('practice-running', 'practice-start');
   await guide.press('practice-finish-early');
+  await expect(byId(page, 'practice-running')).toHaveCount(0);
   await guide.visit('live', '/live?setId=five', 'live-start');
   await guide.stop('live-running', 'live-start');
   await guide.stop('live-list', 'live-set-list');
@@ -114,7 +122,7 @@ test('sharing', async ({ page, guide }) => {
   await guide.stop('inbox-people', 'inbox-people');
   await guide.visit('shared-item', '/shared/pitch', 'comment');
   await guide.visit('share-set', '/share/set/five', 'shared-item');
-  await guide.visit('share-pitch', '/share/pitch/gym', 'shared-item');
+  await guide.visit('share-pitch', '/share/pitch/gym?versionId=gym-a', 'shared-item');
 });
 
 test('import', async ({ page, guide }) => {

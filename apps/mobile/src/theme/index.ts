@@ -4,4 +4,11 @@ export { ACCENTS, type AccentName, type Scheme } from './palette';
 export * from './scales';
 export { themeFor, type Theme, type Tint, type Tone } from './theme';
 export { ThemeProvider, useStyles, useTheme } from './ThemeProvider';
-export { BIT_FONTS, CSS_FONTS, FONTS, textSize, type BitFont, type TextVariant } from './typography';
+export {
+  BIT_FONTS,
+  CSS_FONTS,
+  FONTS,
+  textSize,
+  type BitFont,
+  type TextVariant,
+} from './typography';

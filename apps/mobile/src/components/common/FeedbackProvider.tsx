@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } fro
 import { AccessibilityInfo, Platform } from 'react-native';
 import { ConfirmContext, type ConfirmRequest } from '@/hooks/useConfirm';
 import { ToastContext, type ToastRequest } from '@/hooks/useToast';
+import { ToastFloorContext } from '@/hooks/useToastsAbove';
 import { haptic } from '@/services/device/haptics';
 import { ConfirmDialog } from './ConfirmDialog';
 import { LayersContext, ShownToastsContext, ToastStack, type Toast } from './ToastStack';
@@ -58,11 +59,16 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const { toasts, show, dismiss } = useToasts();
   const [layerIds, setLayerIds] = useState<string[]>([]);
   const [questions, setQuestions] = useState<Question[]>([]);
+  const [floorPt, setFloorPt] = useState<number>();
   const lastQuestionId = useRef(0);
 
   const enterLayer = useCallback((id: string) => {
     setLayerIds((ids) => [...ids, id]);
     return () => setLayerIds((ids) => ids.filter((other) => other !== id));
+  }, []);
+  const raiseFloor = useCallback((heightPt: number) => {
+    setFloorPt(heightPt);
+    return () => setFloorPt(undefined);
   }, []);
   const confirm = useCallback((request: ConfirmRequest) => {
     const id = ++lastQuestionId.current;
@@ -71,8 +77,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     );
   }, []);
   const shown = useMemo(
-    () => ({ toasts, dismiss, topLayerId: layerIds.at(-1) }),
-    [toasts, dismiss, layerIds],
+    () => ({ toasts, dismiss, floorPt, topLayerId: layerIds.at(-1) }),
+    [toasts, dismiss, floorPt, layerIds],
   );
 
   const [question] = questions;
@@ -81,7 +87,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
       <ConfirmContext value={confirm}>
         <LayersContext value={enterLayer}>
           <ShownToastsContext value={shown}>
-            {children}
+            <ToastFloorContext value={raiseFloor}>{children}</ToastFloorContext>
             {question && (
               <ConfirmDialog
                 key={question.id}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { SPACE, TARGET_PT } from '@/theme';
 
 interface PushedHeaderProps {
@@ -17,8 +18,20 @@ interface PushedHeaderProps {
 export function PushedHeader({ title, onBack, children }: PushedHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
+  const heading = !!title && (
+    <AppText
+      role="heading"
+      aria-level={1}
+      variant="barTitle"
+      numberOfLines={2}
+      style={isTextLarge ? styles.ownLine : styles.title}
+    >
+      {title}
+    </AppText>
+  );
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isTextLarge && !!title && [styles.wraps, styles.shrinks]]}>
       <View style={styles.side}>
         <IconButton
           icon="chevron-back"
@@ -28,20 +41,11 @@ export function PushedHeader({ title, onBack, children }: PushedHeaderProps) {
           onPress={onBack ?? navigation.goBack}
         />
       </View>
-      {!!title && (
-        <AppText
-          role="heading"
-          aria-level={1}
-          variant="barTitle"
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      )}
+      {!isTextLarge && heading}
       <View style={[styles.side, styles.end, !children && styles.vacant, !title && styles.wraps]}>
         {children}
       </View>
+      {isTextLarge && heading}
     </View>
   );
 }
@@ -58,7 +62,9 @@ const styles = StyleSheet.create({
   end: { justifyContent: 'flex-end' },
   // As wide as Back, which keeps the title in the middle.
   vacant: { flexBasis: TARGET_PT },
-  // With no title to give way, worded buttons at a large text size take a second line.
-  wraps: { flexShrink: 1, flexWrap: 'wrap' },
-  title: { flexShrink: 1 },
+  // With large text, the title or worded buttons take a second line.
+  wraps: { flexWrap: 'wrap', rowGap: 0 },
+  shrinks: { flexShrink: 1, flexBasis: 0 },
+  title: { flexShrink: 1, textAlign: 'center' },
+  ownLine: { width: '100%', paddingHorizontal: SPACE.xs },
 });

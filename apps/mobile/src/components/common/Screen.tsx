@@ -4,8 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READING_WIDTH_PT, SPACE, useTheme } from '@/theme';
 import { TextRoom } from './TextRoom';
 
-const LEAST_HEIGHT_PT = 360;
-
 /** True where the tab bar lies under the screen and so already clears the home bar. */
 export const AboveTabBarContext = createContext(false);
 
@@ -18,14 +16,14 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Scrolls the content in a padded column, as for a form. Leave off around a FlashList. */
   scroll?: boolean;
-  /** The height that it needs at the usual text size. With large text it scrolls to get it. */
+  /** For a screen with many bars: see TextRoom. Its own scrollers need `nestedScrollEnabled`. */
   leastHeight?: number;
   children?: ReactNode;
   testID?: string;
 }
 
 export function Screen(props: ScreenProps) {
-  const { ground, header, footer, scroll, leastHeight = LEAST_HEIGHT_PT, children, testID } = props;
+  const { ground, header, footer, scroll, leastHeight, children, testID } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(AboveTabBarContext);
@@ -49,16 +47,21 @@ export function Screen(props: ScreenProps) {
           },
         ]}
       >
-        {scroll ? (<>
-<View style={styles.readingWidth}>{header}</View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.readingWidth, styles.column]}
-          >
-            {children}
-          </ScrollView></>
+        {scroll ? (
+          <>
+            <View style={styles.readingWidth}>{header}</View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.readingWidth, styles.column]}
+            >
+              {children}
+            </ScrollView>
+          </>
         ) : (
-          <TextRoom leastHeight={leastHeight}>{header}<View style={styles.fill}>{children}</View></TextRoom>
+          <TextRoom leastHeight={leastHeight}>
+            {header}
+            <View style={styles.fill}>{children}</View>
+          </TextRoom>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

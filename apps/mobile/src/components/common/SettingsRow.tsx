@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Press, type PressProps } from '@/components/ui/Press';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { CONTROL_HEIGHT_PT, CORNER, SPACE, useTheme } from '@/theme';
 
 export interface SettingsRowProps extends Omit<PressProps, 'lip' | 'style' | 'outerStyle'> {
@@ -30,9 +31,15 @@ export function SettingsRow({
 }: SettingsRowProps) {
   const tint = useTheme().tones[destructive ? 'bad' : 'accent'];
   const arrow = rest.onPress && <Icon name="chevron-forward" size={18} tone="quiet" />;
+  const isTextLarge = useIsTextLarge();
+  const valueText = !!value && (
+    <AppText tone="second" style={!isTextLarge && styles.value}>
+      {value}
+    </AppText>
+  );
   const line = (
     <View style={[styles.line, rest.disabled && styles.disabled]}>
-      {icon && (
+      {icon && !isTextLarge && (
         <View style={[styles.iconChip, { backgroundColor: tint.highlight }]}>
           <Icon name={icon} size={17} color={tint.text} />
         </View>
@@ -46,12 +53,9 @@ export function SettingsRow({
             {detail}
           </AppText>
         )}
+        {isTextLarge && valueText}
       </View>
-      {!!value && (
-        <AppText tone="second" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isTextLarge && valueText}
       {trailing === undefined ? arrow : trailing}
     </View>
   );
@@ -85,5 +89,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   text: { flex: 1 },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '50%', textAlign: 'right' },
 });

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useDiscardQuestion, useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { CORNER, SPACE, useStyles, type Theme } from '@/theme';
 import { Layer } from './Layer';
 
@@ -99,10 +100,30 @@ function Panel({
   });
   useEffect(() => panel.current?.open(), [panel]);
 
+  // With large text, a header and footer that stayed in view would leave nothing between them.
+  const pinned = !useIsTextLarge() || list;
+  const lead = (
+    <>
+      {!!sheet.subtitle && (
+        <AppText tone="second" style={styles.subtitle}>
+          {sheet.subtitle}
+        </AppText>
+      )}
+      {sheet.header}
+    </>
+  );
+  const footer = sheet.footer && <View style={styles.footer}>{sheet.footer}</View>;
+
   const body = list
     ? { customRenderer: <ListBody height={height * LIST_SHARE} content={children} /> }
     : {
-        children: <View style={flush ? undefined : styles.padded}>{children}</View>,
+        children: (
+          <>
+            {!pinned && <View style={[styles.header, styles.lead]}>{lead}</View>}
+            <View style={flush ? undefined : styles.padded}>{children}</View>
+            {!pinned && footer}
+          </>
+        ),
         scrollViewProps: { keyboardShouldPersistTaps: 'handled' as const },
       };
   return (
@@ -126,12 +147,15 @@ function Panel({
       HeaderComponent={
         <View testID={sheet.testID} style={styles.header}>
           <View style={styles.titleRow}>
-            <View style={styles.titles}>
-              <AppText role="heading" aria-level={2} variant="sheetTitle" numberOfLines={2}>
-                {sheet.title}
-              </AppText>
-              {!!sheet.subtitle && <AppText tone="second">{sheet.subtitle}</AppText>}
-            </View>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="sheetTitle"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {sheet.title}
+            </AppText>
             <IconButton
               icon="close"
               variant="chip"
@@ -140,13 +164,11 @@ function Panel({
               onPress={dismiss}
             />
           </View>
-          {sheet.header}
+          {pinned && lead}
         </View>
       }
       FooterComponent={
-        <View style={{ paddingBottom: SPACE.lg + insets.bottom }}>
-          {sheet.footer && <View style={styles.footer}>{sheet.footer}</View>}
-        </View>
+        <View style={{ paddingBottom: SPACE.lg + insets.bottom }}>{pinned && footer}</View>
       }
     />
   );
@@ -192,7 +214,9 @@ const makeStyles = ({ colors }: Theme) =>
       paddingHorizontal: SPACE.gutter,
     },
     titleRow: { flexDirection: 'row', alignItems: 'flex-start', marginEnd: -SPACE.xs },
-    titles: { flex: 1, gap: 2, paddingTop: 7 },
+    title: { flex: 1, paddingTop: 7 },
+    subtitle: { marginTop: -SPACE.sm },
+    lead: { paddingTop: SPACE.sm },
     padded: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
     footer: { gap: SPACE.sm, paddingTop: SPACE.md, paddingHorizontal: SPACE.gutter },
   });

@@ -18,7 +18,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
         <AppText role="heading" aria-level={1} variant="tabTitle" style={styles.title}>
           {title}
         </AppText>
-        {children}
+        <View style={styles.buttons}>{children}</View>
       </View>
       {typeof subtitle === 'string' ? (
         <AppText variant="figures" tone="accent">
@@ -33,6 +33,13 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACE.sm, paddingBottom: SPACE.md, paddingHorizontal: SPACE.gutter },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET_PT, marginEnd: -SPACE.xs },
-  title: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: TARGET_PT,
+    marginEnd: -SPACE.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
 });

@@ -4,14 +4,15 @@ import { useIsTextLarge, useTextScale } from '@/hooks/useTextScale';
 
 interface TextRoomProps {
   /** At the usual text size. */
-  leastHeight: number;
+  leastHeight: number | undefined;
   children: ReactNode;
 }
 
 /** With large text, bars that stay in view would squeeze out the list between them. So all scroll. */
 export function TextRoom({ leastHeight, children }: TextRoomProps) {
-  const height = leastHeight * useTextScale();
-  if (!useIsTextLarge()) return children;
+  const scale = useTextScale();
+  if (!useIsTextLarge() || !leastHeight) return children;
+  const height = leastHeight * scale;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1, height }}>
       {children}

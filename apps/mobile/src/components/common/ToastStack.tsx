@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,14 +11,20 @@ import { TONE_ICONS } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLock } from '@/hooks/useLock';
+import { useIsTextLarge, useTextScale } from '@/hooks/useTextScale';
 import type { ToastRequest } from '@/hooks/useToast';
 import { CORNER, SHADOW, SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
+
+/** In a narrower window, a message and its Undo need the whole width. */
+const BESIDE_BACK_FROM_PT = 360;
 
 export type Toast = ToastRequest & { id: number };
 
 interface ShownToasts {
   toasts: Toast[];
   dismiss: (id: number) => void;
+  /** See useToastsAbove. */
+  floorPt?: number;
   topLayerId?: string;
 }
 
@@ -31,16 +37,21 @@ export function ToastStack({ layerId }: { layerId?: string }) {
   const styles = useStyles(makeStyles);
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const isNarrow = useWindowDimensions().width / useTextScale() < BESIDE_BACK_FROM_PT;
   const { cover } = useLock();
   const shown = useContext(ShownToastsContext);
   if (!shown || shown.topLayerId !== layerId) return null;
   // A show runs in front of the lock, and its failures must still be seen.
   const toasts = shown.toasts.filter(({ tone }) => cover === 'open' || tone === 'bad');
+  const floorPt = wide || layerId ? undefined : shown.floorPt;
+  const place =
+    floorPt !== undefined
+      ? [styles.across, { bottom: insets.bottom + floorPt + SPACE.sm }]
+      : isNarrow && !wide
+        ? [styles.across, { top: insets.top + TARGET_PT + SPACE.lg }]
+        : [wide && styles.overDetail, { top: insets.top + SPACE.sm }];
   return (
-    <View
-      aria-live="polite"
-      style={[styles.stack, wide && styles.overDetail, { top: insets.top + SPACE.sm }]}
-    >
+    <View aria-live="polite" style={[styles.stack, place]}>
       {toasts.map((toast) => (
         <ToastCard key={toast.id} toast={toast} onDismiss={() => shown.dismiss(toast.id)} />
       ))}
@@ -52,26 +63,29 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const attempt = useAttempt();
+  const isTextLarge = useIsTextLarge();
   const tone = toast.tone ?? 'good';
   const tint = useTheme().tones[tone];
   const action = toast.onUndo ? { label: t('undo'), onPress: toast.onUndo } : toast.action;
   return (
     <Entrance fromY={-28} testID="toast" style={styles.card}>
       <Icon name={TONE_ICONS[tone]} size={18} color={tint.text} />
-      <AppText variant="control" numberOfLines={4} style={styles.message}>
-        {toast.message}
-      </AppText>
-      {action && (
-        <Button
-          variant="quiet"
-          label={action.label}
-          testID="toast-action"
-          onPress={() => {
-            onDismiss();
-            void attempt(action.onPress);
-          }}
-        />
-      )}
+      <View style={[styles.words, !isTextLarge && styles.beside]}>
+        <AppText variant="control" style={styles.message}>
+          {toast.message}
+        </AppText>
+        {action && (
+          <Button
+            variant="quiet"
+            label={action.label}
+            testID="toast-action"
+            onPress={() => {
+              onDismiss();
+              void attempt(action.onPress);
+            }}
+          />
+        )}
+      </View>
       <IconButton icon="close" label={t('dismiss')} onPress={onDismiss} />
     </Entrance>
   );
@@ -91,6 +105,9 @@ const makeStyles = ({ colors }: Theme) =>
     },
     // Over the last column's heading, which leaves a set's Undo and a bit's menu in reach.
     overDetail: { start: '45%', alignItems: 'flex-end' },
+    across: { start: SPACE.md, end: SPACE.md },
+    words: { flexShrink: 1, alignItems: 'flex-start' },
+    beside: { flexDirection: 'row', alignItems: 'center' },
     card: {
       flexDirection: 'row',
       alignItems: 'center',

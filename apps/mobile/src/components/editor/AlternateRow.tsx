@@ -100,5 +100,11 @@ const makeStyles = ({ accent, type }: Theme) =>
     wording: { flex: 1, gap: SPACE.xs },
     input: { fontFamily: type.reading.fontFamily, ...textSize(17, 22), minHeight: 46 },
     activeBox: { backgroundColor: accent.highlight, borderColor: accent.line },
-    figures: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.xs },
+    figures: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: SPACE.sm,
+      justifyContent: 'space-between',
+      paddingHorizontal: SPACE.xs,
+    },
   });

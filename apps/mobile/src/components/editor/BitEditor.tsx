@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
+import { useTextScale } from '@/hooks/useTextScale';
 import type { BitOutline, BitSession } from '@/services/editing/bitSession';
 import { SPACE, useStyles, type Theme } from '@/theme';
 import { AlternatesSheet } from './AlternatesSheet';
@@ -35,6 +36,8 @@ import { VersionMenu } from './VersionMenu';
 /** From this window width, a full line of text fits between the Library's list and the details. */
 const DETAILS_BESIDE_FROM_PT = 1_260;
 const DETAILS_WIDTH_PT = 304;
+const LEAST_HEIGHT_PT = 480;
+const WORDS_HEIGHT_PT = 160;
 
 type OpenSheet =
   HiddenPlace | { name: 'menu' | 'versions' | 'compare' | 'callback' | 'addToSet' | 'drawing' };
@@ -52,7 +55,9 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
   const { newId } = useServices();
   const wide = useIsWide();
   const drawing = useDrawingBeside(session, bit.shown.id);
-  const detailsBeside = useWindowDimensions().width >= DETAILS_BESIDE_FROM_PT && !drawing.isBeside;
+  const textScale = useTextScale();
+  const detailsBeside =
+    useWindowDimensions().width / textScale >= DETAILS_BESIDE_FROM_PT && !drawing.isBeside;
   const [sheet, setSheet] = useState<OpenSheet | undefined>(() =>
     placeOfHit(query, bit.details, session.writing(bit.shown.id)),
   );
@@ -86,7 +91,7 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
   );
 
   return (
-    <Screen testID="bit-editor">
+    <Screen testID="bit-editor" leastHeight={onlyWords ? WORDS_HEIGHT_PT : LEAST_HEIGHT_PT}>
       <View style={styles.columns}>
         <View style={styles.fill}>
           <PushedHeader title={onlyWords ? t('versions.spoken', bit.shown) : undefined}>
@@ -153,9 +158,10 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
         {detailsBeside && (
           <ScrollView
             role="region"
+            nestedScrollEnabled
             aria-label={t('details.title')}
             keyboardShouldPersistTaps="handled"
-            style={styles.side}
+            style={[styles.side, { width: DETAILS_WIDTH_PT * textScale }]}
             contentContainerStyle={styles.sideContent}
           >
             {detailsDue && details}
@@ -218,7 +224,6 @@ const makeStyles = ({ colors }: Theme) =>
     },
     side: {
       flexGrow: 0,
-      width: DETAILS_WIDTH_PT,
       borderStartWidth: 1,
       borderStartColor: colors.outline,
     },

@@ -48,6 +48,8 @@ export function BitSummary({ bitId, details, onPress }: BitSummaryProps) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: 6,
     minHeight: TARGET_PT,

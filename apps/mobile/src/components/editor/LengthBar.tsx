@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LengthField } from '@/components/common/LengthField';
+import { useTextScale } from '@/hooks/useTextScale';
 import type { BitSession } from '@/services/editing/bitSession';
 import type { VersionDetails } from '@/services/editing/openBit';
 import { SPACE, TARGET_PT } from '@/theme';
@@ -10,6 +11,9 @@ import { LengthFigures } from './LengthFigures';
 
 /** Soon enough to read as live, and never inside the frame that draws a key. */
 const RECOUNT_DELAY_MS = 80;
+const BOX_WIDTH_PT = 84;
+/** Wider than this, it would push the figures off a small phone. */
+const BOX_MAX_SCALE = 1.4;
 
 interface LengthBarProps {
   session: BitSession;
@@ -47,6 +51,7 @@ function Figures({ session, version }: LengthBarProps) {
 export function LengthBar({ session, version }: LengthBarProps) {
   const { t } = useTranslation('editor');
   const [focused, setFocused] = useState(false);
+  const textScale = Math.min(useTextScale(), BOX_MAX_SCALE);
   // The field keeps its own `onBlur`; in the browser and on phones alike, focus events bubble.
   return (
     <View style={styles.bar} onFocus={() => setFocused(true)} onBlur={() => setFocused(false)}>
@@ -61,7 +66,7 @@ export function LengthBar({ session, version }: LengthBarProps) {
         hint={focused ? undefined : ''}
         onCommit={(targetSec) => session.editVersion(version.id, { targetSec })}
         outerStyle={styles.field}
-        boxStyle={styles.box}
+        boxStyle={{ width: BOX_WIDTH_PT * textScale }}
         style={styles.input}
       />
     </View>
@@ -88,6 +93,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.sm,
   },
-  box: { width: 84 },
   input: { minHeight: TARGET_PT, textAlign: 'center', paddingHorizontal: SPACE.xs },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { CORNER, FONTS, SPACE, TARGET_PT, textSize, useStyles, type Theme } from '@/theme';
 import type { CaretState, PageCommand } from './page/protocol';
 
@@ -22,12 +23,13 @@ const MARGINS_FROM_PT = 360;
 export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles(makeStyles);
+  const isTextLarge = useIsTextLarge();
   const isNarrow = useWindowDimensions().width < MARGINS_FROM_PT;
   return (
     <View
       role="toolbar"
       aria-label={t('toolbar.label')}
-      style={[styles.bar, !isNarrow && styles.margins]}
+      style={[styles.bar, !isNarrow && styles.margins, isTextLarge && styles.wraps]}
       {...KEEPS_FOCUS}
     >
       {TEXT_STYLES.map((style) => (
@@ -86,6 +88,7 @@ const makeStyles = ({ colors, accent }: Theme) =>
       borderTopWidth: 1,
       borderTopColor: colors.outline,
     },
+    wraps: { flexWrap: 'wrap' },
     margins: { paddingHorizontal: SPACE.sm, columnGap: 2 },
     target: { width: TARGET_PT, minHeight: TARGET_PT, padding: SPACE.xs },
     key: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.cell },

@@ -20,7 +20,7 @@ export function TrackRecordCard({ session, bit }: TrackRecordCardProps) {
 
   const line = (id: string, text: string, variant: AppTextProps['variant'], testID: string) => (
     <View key={id} testID={testID} style={styles.line}>
-      <AppText variant={variant} numberOfLines={2} style={styles.name}>
+      <AppText variant={variant} style={styles.name}>
         {text}
       </AppText>
       <TrackRecordText record={records?.[id]} />
@@ -50,7 +50,7 @@ export function TrackRecordCard({ session, bit }: TrackRecordCardProps) {
 
 const styles = StyleSheet.create({
   block: { gap: SPACE.sm, paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  name: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   phrase: { gap: SPACE.xs, paddingStart: SPACE.md },
 });

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import type { BitOutline, BitSession } from '@/services/editing/bitSession';
 import { CORNER, SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
 
@@ -19,11 +20,12 @@ interface VersionBarProps {
 export function VersionBar({ session, bit, onMenu }: VersionBarProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles(makeStyles);
+  const isTextLarge = useIsTextLarge();
   const strip = useRef<ScrollView>(null);
   const { activeVersionId } = bit.details;
   const isShownActive = bit.shown.id === activeVersionId;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isTextLarge && styles.wraps]}>
       <ScrollView
         ref={strip}
         horizontal
@@ -107,6 +109,8 @@ const makeStyles = ({ colors }: Theme) =>
       paddingEnd: SPACE.gutter - SPACE.xs,
       zIndex: 1,
     },
+    // Upwards, so that the tabs stay on the page's top line.
+    wraps: { flexWrap: 'wrap-reverse', alignItems: 'flex-start' },
     strip: { flexGrow: 0, flexShrink: 1 },
     tabs: { flexDirection: 'row', gap: SPACE.xs },
     tab: {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { Sheet } from '@/components/common/Sheet';
-import { Tag } from '@/components/ui/Tag';
 import { View } from 'react-native';
 
 const SHORTCUTS = [
@@ -32,7 +31,7 @@ export function KeysSheet({ onClose }: { onClose: () => void }) {
           <SettingsRow
             key={name}
             label={t(`keys.action.${name}`)}
-            trailing={<Tag label={t(`keys.press.${name}`)} />}
+            value={t(`keys.press.${name}`)}
           />
         ))}
       </View>

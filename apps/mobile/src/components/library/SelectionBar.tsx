@@ -80,12 +80,13 @@ const makeStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       padding: SPACE.sm,
       borderTopWidth: 1,
       borderTopColor: colors.outline,
       backgroundColor: colors.page,
     },
-    target: { flex: 1 },
+    target: { flexGrow: 1, minWidth: '25%' },
     action: {
       alignItems: 'center',
       gap: SPACE.xs,

@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { PAGE_TEXT_SCALE } from '@/theme';
 import type * as native from './growingInput';
 
 export const GROWING_PROPS: typeof native.GROWING_PROPS = { numberOfLines: 1 };
@@ -9,6 +10,7 @@ export const useGrowth: typeof native.useGrowth = (inputRef, text) => {
     const area = inputRef.current as unknown as HTMLTextAreaElement | null;
     if (!area) return;
     area.style.height = 'auto';
-    if (text !== '') area.style.height = `${area.scrollHeight}px`;
+    // Also when empty, since with large text the placeholder takes two lines.
+    if (text !== '' || PAGE_TEXT_SCALE > 1) area.style.height = `${area.scrollHeight}px`;
   }, [inputRef, text]);
 };

@@ -34,5 +34,5 @@ export function PlayerSection({ title, figures, testID, action, children }: Play
 const styles = StyleSheet.create({
   section: { gap: SPACE.sm },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  words: { flexGrow: 1, gap: 2, minHeight: 44, justifyContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2, minHeight: 44, justifyContent: 'center' },
 });

@@ -22,20 +22,20 @@ export function RecordControl({ source }: { source: RecordingSource }) {
     <View style={styles.control}>
       {trouble && <TroubleNotice trouble={trouble} onDismiss={recorder.dismissTrouble} />}
       {take ? (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.wraps]}>
           {viewfinder && (
             <View role="img" aria-label={t('record.viewfinder')} style={styles.viewfinder}>
               <CameraPreview viewfinder={viewfinder} />
             </View>
           )}
           {phase === 'starting' ? (
-            <AppText tone="second" style={styles.grows}>
+            <AppText tone="second" style={styles.state}>
               {t('record.starting')}
             </AppText>
           ) : (
             <>
               <Icon name="radio-button-on" tone="bad" />
-              <View style={styles.grows}>
+              <View style={styles.state}>
                 <RollingClock since={take.createdAt} />
               </View>
             </>
@@ -73,6 +73,8 @@ export function RecordControl({ source }: { source: RecordingSource }) {
 const styles = StyleSheet.create({
   control: { gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  wraps: { flexWrap: 'wrap' },
+  state: { flexGrow: 1, flexShrink: 1 },
   grows: { flex: 1 },
   viewfinder: { width: 72, height: 72, borderRadius: CORNER.cell, overflow: 'hidden' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { READING_WIDTH_PT, SPACE } from '@/theme';
 import type { Engine } from './playback';
 import { timeText } from './recordingText';
@@ -23,6 +24,7 @@ export function TransportBar({
   onSeek,
 }: TransportBarProps) {
   const { t } = useTranslation('recordings');
+  const isTextLarge = useIsTextLarge();
   const skip = (direction: 'back' | 'forward') => (
     <IconButton
       icon={`play-${direction}`}
@@ -33,7 +35,11 @@ export function TransportBar({
   );
   return (
     <View style={styles.bar}>
-      <AppText variant="time" testID="player-position" style={styles.position}>
+      <AppText
+        variant="time"
+        testID="player-position"
+        style={isTextLarge ? styles.ownLine : styles.position}
+      >
         {t('player.of', { position: timeText(positionMs), length: timeText(durationMs) })}
       </AppText>
       {skip('back')}
@@ -56,9 +62,12 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: READING_WIDTH_PT - 2 * SPACE.gutter,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
   },
   position: { flex: 1 },
+  ownLine: { width: '100%', textAlign: 'center' },
   toggle: { minWidth: 128 },
 });

@@ -12,7 +12,7 @@ import { notesOf, versionText, type AnyEntry } from './setText';
 export function EntryFacts({ entry }: { entry: AnyEntry }) {
   return (
     <FactsLine>
-      <AppText variant="tag" tone="second" numberOfLines={1} style={styles.figures}>
+      <AppText variant="tag" tone="second" style={styles.figures}>
         {[lengthText(entry), versionText(entry)].filter(Boolean).join(' · ')}
       </AppText>
       {isBit(entry) && <TrackRecordText record={entry.bit.record} hideEmpty />}

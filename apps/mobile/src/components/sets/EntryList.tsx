@@ -68,6 +68,7 @@ export function EntryList(props: EntryListProps) {
       <ScrollView
         ref={(view) => controller.attachScroller(view)}
         testID="set-entries"
+        nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => controller.setScroll(nativeEvent.contentOffset.y)}

@@ -163,7 +163,7 @@ function Words({ entry, onSwitch }: { entry: ResolvedBit; onSwitch: (versionId: 
         />
       )}
       {!!error && <Notice tone="bad" message={failureCause(error)} />}
-      <View style={styles.words} tabIndex={0}>
+      <View role="group" aria-label={bitName(entry.title)} style={styles.words} tabIndex={0}>
         <AppText variant="reading" selectable testID="entry-words">
           {writing && (writing.body ? <StyledWords writing={writing} /> : t('entry.noWords'))}
         </AppText>

@@ -61,7 +61,7 @@ export function FitSheet({ setId, filter, onApply, onClose, ...set }: FitSheetPr
               onClose();
               if (proposal) onApply(proposal);
             }}
-            style={styles.grows}
+            style={styles.apply}
           />
         </TargetChoice>
       }
@@ -100,7 +100,7 @@ function TargetChoice({ targetSec, onChange, children }: TargetChoiceProps) {
         value={String(targetSec)}
         onChange={(seconds) => onChange(Number(seconds))}
       />
-      <View style={styles.line}>
+      <View style={[styles.line, styles.wraps]}>
         <IconButton
           icon="remove"
           variant="chip"
@@ -148,18 +148,17 @@ function Changes({ before, after }: Pick<FitProposal, 'before' | 'after'>) {
   const benched = after.bench.filter((entry) => !notIn(before)(entry));
   const trims = benched.length > 0;
   const changed = trims ? benched : after.entries.filter(notIn(before));
+  const title = t(trims ? 'fit.benches' : 'fit.adds', { count: changed.length });
   return (
-    <View style={styles.changes} tabIndex={0}>
+    <View role="group" aria-label={title} style={styles.changes} tabIndex={0}>
       <AppText variant="eyebrow" tone="second">
-        {t(trims ? 'fit.benches' : 'fit.adds', { count: changed.length })}
+        {title}
       </AppText>
       {changed.map((entry) => (
         <View key={entry.id} testID="fit-change" style={styles.line}>
           <Icon name={trims ? 'cut-outline' : 'add-circle'} tone={trims ? 'caution' : 'good'} />
           <View style={styles.grows}>
-            <AppText variant="rowTitle" numberOfLines={1}>
-              {bitName(entry.label)}
-            </AppText>
+            <AppText variant="rowTitle">{bitName(entry.label)}</AppText>
             <EntryFacts entry={entry} />
           </View>
         </View>
@@ -170,6 +169,8 @@ function Changes({ before, after }: Pick<FitProposal, 'before' | 'after'>) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  wraps: { flexWrap: 'wrap' },
+  apply: { flexGrow: 1 },
   grows: { flex: 1 },
   changes: { gap: SPACE.md },
 });

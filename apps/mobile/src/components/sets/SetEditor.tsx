@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { failureCause } from '@/hooks/useAttempt';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useToastsAbove } from '@/hooks/useToastsAbove';
 import { ALL_BITS } from '@/services/db/bitList';
 import type { ShownSet } from '@/stores/setEditing';
 import { SPACE, useStyles, type Theme } from '@/theme';
@@ -31,6 +32,7 @@ import { useUndoKeys } from './useUndoKeys';
 
 /** How long a row that was added or moved stays lit. */
 const LIT_MS = 1_200;
+const LEAST_HEIGHT_PT = 520;
 
 type OpenSheet =
   | { name: 'picker' | 'fit' | 'menu' | 'venue' }
@@ -50,6 +52,7 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
   const styles = useStyles(makeStyles);
   const navigation = useNavigation();
   const wide = useIsWide();
+  const onFooterLayout = useToastsAbove();
   const [controller] = useState(createDragController);
   const { drag, preview } = useDrag(controller, shown);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -90,7 +93,7 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
 
   return (
     <SetVenueContext value={venue}>
-      <Screen ground="list">
+      <Screen ground="list" leastHeight={LEAST_HEIGHT_PT}>
         <View ref={(view) => controller.attachStage(view)} collapsable={false} style={styles.stage}>
           <View style={styles.set}>
             <PushedHeader title={set.name}>
@@ -156,7 +159,7 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
                 </>
               }
             />
-            <View style={styles.footer}>
+            <View style={styles.footer} onLayout={onFooterLayout}>
               <Button
                 variant="neutral"
                 icon="timer-outline"

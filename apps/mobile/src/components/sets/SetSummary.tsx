@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LengthField } from '@/components/common/LengthField';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { SPACE, textSize, useStyles, type Theme } from '@/theme';
 import { SetState } from './SetState';
 import { totalsWords } from './setText';
@@ -20,11 +21,12 @@ interface SetSummaryProps {
 export function SetSummary({ timeline, closerStartBySec, onTarget }: SetSummaryProps) {
   const { t } = useTranslation('sets');
   const styles = useStyles(makeStyles);
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.summary}>
-      <View style={styles.row}>
-        <View style={styles.total}>
-          <AppText variant="eyebrow" tone="second" numberOfLines={1}>
+      <View style={isTextLarge ? styles.stack : styles.row}>
+        <View style={[styles.total, !isTextLarge && styles.grows]}>
+          <AppText variant="eyebrow" tone="second">
             {t('summary.total')}
           </AppText>
           <View style={styles.clockLine}>
@@ -32,7 +34,12 @@ export function SetSummary({ timeline, closerStartBySec, onTarget }: SetSummaryP
               {clockText(timeline.totalSec)}
             </AppText>
             {timeline.estimated && (
-              <AppText variant="help" tone="quiet" numberOfLines={1} style={styles.shrinks}>
+              <AppText
+                variant="help"
+                tone="quiet"
+                numberOfLines={isTextLarge ? undefined : 1}
+                style={styles.shrinks}
+              >
                 {t('summary.estimated')}
               </AppText>
             )}
@@ -46,7 +53,7 @@ export function SetSummary({ timeline, closerStartBySec, onTarget }: SetSummaryP
           value={timeline.targetSec}
           onCommit={onTarget}
           testID="set-target"
-          outerStyle={styles.target}
+          outerStyle={!isTextLarge && styles.target}
         />
       </View>
       <TimeBar timeline={timeline} />
@@ -91,7 +98,9 @@ const makeStyles = ({ colors }: Theme) =>
       borderBottomColor: colors.outline,
     },
     row: { flexDirection: 'row', gap: SPACE.md },
-    total: { flex: 1, gap: 5 },
+    stack: { gap: SPACE.sm },
+    total: { gap: 5 },
+    grows: { flex: 1 },
     clockLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
     clock: textSize(40, 48),
     target: { width: 128 },

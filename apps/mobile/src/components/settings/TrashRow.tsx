@@ -6,6 +6,7 @@ import { ReadingRow } from '@/components/ui/ReadingRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { failureCause, useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { useToast } from '@/hooks/useToast';
 import { dateText } from '@/i18n/dates';
 import { restoreFromTrash, type TrashKey } from '@/services/db/trash';
@@ -17,6 +18,7 @@ export function TrashRow({ kind, id }: TrashKey) {
   const attempt = useAttempt();
   const toast = useToast();
   const { currentData: item, error } = useTrashItemQuery({ kind, id });
+  const isTextLarge = useIsTextLarge();
   if (!item && !error) return <Skeleton rows={1} />;
 
   const title = item?.name || t(`trash.untitled.${kind}`);
@@ -29,19 +31,17 @@ export function TrashRow({ kind, id }: TrashKey) {
     if (ok) toast({ message: t('trash.restored', { name }) });
   }
 
+  const button = (
+    <Button
+      variant="quiet"
+      icon="arrow-undo-outline"
+      label={t('trash.restore')}
+      aria-label={t('trash.restoreNamed', { name })}
+      onPress={restore}
+    />
+  );
   return (
-    <ReadingRow
-      testID="trash-row"
-      trailing={
-        <Button
-          variant="quiet"
-          icon="arrow-undo-outline"
-          label={t('trash.restore')}
-          aria-label={t('trash.restoreNamed', { name })}
-          onPress={restore}
-        />
-      }
-    >
+    <ReadingRow testID="trash-row" trailing={!isTextLarge && button}>
       <AppText variant="rowTitle" numberOfLines={2}>
         {item?.partOf ? t('trash.partOf', { name, whole: item.partOf }) : name}
       </AppText>
@@ -53,6 +53,7 @@ export function TrashRow({ kind, id }: TrashKey) {
           {preview}
         </AppText>
       )}
+      {isTextLarge && button}
     </ReadingRow>
   );
 }

@@ -11,6 +11,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
 import { useServices } from '@/hooks/useServices';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { useUndoable } from '@/hooks/useUndoable';
 import { editPerformed } from '@/services/shows/editShow';
 import { CORNER, SPACE, TARGET_PT, useStyles, type Theme } from '@/theme';
@@ -32,6 +33,8 @@ export const PerformedRow = memo(function PerformedRow({ showId, performed }: Pe
   const write = useWrite();
   const undoable = useUndoable();
   const [expanded, setExpanded] = useState(false);
+  const isTextLarge = useIsTextLarge();
+  const grows = !isTextLarge && styles.grows;
   const { id, bitId, body, versionName, skipped, added } = performed;
   const title = performed.title || t('common:untitledBit');
 
@@ -69,15 +72,15 @@ export const PerformedRow = memo(function PerformedRow({ showId, performed }: Pe
 
   return (
     <View testID="show-bit" style={styles.row}>
-      <View style={styles.top}>
+      <View style={isTextLarge ? styles.stack : styles.top}>
         {bitId === null ? (
-          <View style={[styles.grows, styles.heading]}>{heading}</View>
+          <View style={[grows, styles.heading]}>{heading}</View>
         ) : (
           <Press
             aria-expanded={expanded}
             testID="show-bit-expand"
             onPress={() => setExpanded(!expanded)}
-            outerStyle={styles.grows}
+            outerStyle={grows}
             style={styles.heading}
           >
             {heading}
@@ -151,6 +154,7 @@ const makeStyles = ({ accent }: Theme) =>
   StyleSheet.create({
     row: { gap: SPACE.xs, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
     top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    stack: { alignItems: 'flex-start' },
     grows: { flex: 1 },
     heading: { minHeight: TARGET_PT, justifyContent: 'center', gap: 2, borderRadius: CORNER.cell },
     struck: { textDecorationLine: 'line-through' },

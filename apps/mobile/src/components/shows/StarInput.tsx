@@ -54,7 +54,7 @@ export function StarInput({ title, value, onChange, testID }: StarInputProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginStart: -SPACE.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginStart: -SPACE.sm },
   stars: { flexDirection: 'row' },
   star: {
     width: TARGET_PT,

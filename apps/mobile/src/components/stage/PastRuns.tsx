@@ -36,16 +36,17 @@ export function PastRuns({ subjectId }: { subjectId: string }) {
             actual: clockText(actualSec),
             target: clockText(targetSec),
           })}
-          trailing={
+          testID="practice-run"
+          onPress={() => navigation.navigate('PracticeResult', { runId: id })}
+        >
+          <View style={styles.tag}>
             <PacingTag
               plannedSec={targetSec}
               actualSec={actualSec}
               partial={!complete && t('result.endedEarly')}
             />
-          }
-          testID="practice-run"
-          onPress={() => navigation.navigate('PracticeResult', { runId: id })}
-        />
+          </View>
+        </ListCard>
       ))}
       {runs.length > shown && (
         <Button
@@ -58,4 +59,4 @@ export function PastRuns({ subjectId }: { subjectId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ runs: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ runs: { gap: SPACE.sm }, tag: { flexDirection: 'row' } });

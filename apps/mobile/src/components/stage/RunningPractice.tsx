@@ -17,6 +17,8 @@ import type { Session } from '@/services/stage/stage';
 import { CORNER, READING_WIDTH_PT, SPACE, textSize, useStyles, type Theme } from '@/theme';
 import { shownTitle, wordsUnderTitle } from './stageText';
 
+const LEAST_HEIGHT_PT = 440;
+
 interface PracticeClockProps {
   caption: string;
   elapsedMs: number;
@@ -73,7 +75,7 @@ export function RunningPractice({ session, ending, onEnd }: RunningPracticeProps
     clock.paused && t('practice.paused'),
   ];
   return (
-    <Screen testID="practice-running">
+    <Screen testID="practice-running" leastHeight={LEAST_HEIGHT_PT}>
       <View style={styles.page}>
         <View style={styles.bar}>
           <AppText variant="figures" tone="accent" style={styles.grows}>
@@ -110,7 +112,10 @@ export function RunningPractice({ session, ending, onEnd }: RunningPracticeProps
           </View>
           <ScrollView
             key={progress.index}
+            role="group"
+            aria-label={shownTitle(step.title)}
             tabIndex={0}
+            nestedScrollEnabled
             style={styles.grows}
             contentContainerStyle={styles.words}
           >
@@ -174,7 +179,7 @@ const makeStyles = ({ colors }: Theme) =>
     grows: { flex: 1 },
     middle: { flex: 1, gap: SPACE.md },
     row: { flexDirection: 'row', gap: SPACE.md },
-    clockColumn: { width: 220, maxHeight: 280, gap: SPACE.sm },
+    clockColumn: { width: 220, maxHeight: 340, gap: SPACE.sm },
     clock: {
       flex: 1,
       alignItems: 'center',

@@ -51,13 +51,7 @@ export function RunningShow({ session, concealed, ending, onEnd }: RunningShowPr
       <View style={styles.page}>
         <View style={styles.bar}>
           {lit ? (
-            <AppText
-              variant="clock"
-              tone={TONES[level]}
-              numberOfLines={1}
-              testID="live-cue"
-              style={styles.grows}
-            >
+            <AppText variant="clock" tone={TONES[level]} testID="live-cue" style={styles.grows}>
               {cueText(litAtRemainingSec)}
             </AppText>
           ) : (
@@ -66,7 +60,7 @@ export function RunningShow({ session, concealed, ending, onEnd }: RunningShowPr
               aria-level={1}
               variant="barTitle"
               tone="second"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.grows}
             >
               {(!concealed && plan.title) || t('live.title')}

@@ -2,6 +2,14 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { PAGE_TEXT_SCALE, useStyles, type TextVariant, type Theme } from '@/theme';
 import { inksOf, type Ink } from './ink';
 
+/** What is large already grows less, as in the phones' own apps, so that a word fits a line. */
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  tabTitle: 1.5,
+  detailTitle: 1.6,
+  sheetTitle: 1.6,
+  clock: 1.5,
+};
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Ink;
@@ -10,8 +18,15 @@ export interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', tone = 'main', style, ...rest }: AppTextProps) {
   const { variants, inks } = useStyles(makeStyles);
   const styles = [variants[variant], inks[tone], style];
-  const share = (rest.maxFontSizeMultiplier ?? Infinity) / PAGE_TEXT_SCALE;
-  return <Text {...rest} style={share < 1 ? [styles, shrunk(styles, share)] : styles} />;
+  const maxScale = rest.maxFontSizeMultiplier ?? MAX_SCALES[variant];
+  const share = maxScale && rest.allowFontScaling !== false ? maxScale / PAGE_TEXT_SCALE : 1;
+  return (
+    <Text
+      {...rest}
+      maxFontSizeMultiplier={maxScale}
+      style={share < 1 ? [styles, shrunk(styles, share)] : styles}
+    />
+  );
 }
 
 /** Browsers know nothing of `maxFontSizeMultiplier`. */

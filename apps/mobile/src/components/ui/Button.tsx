@@ -55,7 +55,7 @@ export function Button({
       {...rest}
       disabled={disabled || busy}
       lip={variant === 'main' ? lip : undefined}
-      outerStyle={style}
+      outerStyle={[styles.target, style]}
       style={[
         styles.base,
         styles[variant],
@@ -78,6 +78,7 @@ export function Button({
 
 const makeStyles = ({ colors, accent }: Theme) =>
   StyleSheet.create({
+    target: { maxWidth: '100%' },
     base: {
       flexDirection: 'row',
       alignItems: 'center',

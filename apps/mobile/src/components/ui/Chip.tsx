@@ -1,5 +1,6 @@
 import type { LabelColor } from '@notebook/domain/records/label';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { CORNER, SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,6 +29,7 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles(makeStyles);
   const { labels } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const ink = selected ? 'onAccent' : 'main';
   const mark = icon ?? (selected ? 'checkmark' : undefined);
   return (
@@ -43,7 +45,12 @@ export function Chip({
     >
       {mark && <Icon name={mark} size={16} tone={ink} />}
       {!mark && color && <View style={[styles.dot, { backgroundColor: labels[color].text }]} />}
-      <AppText variant="control" tone={ink} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="control"
+        tone={ink}
+        numberOfLines={isTextLarge ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {count !== undefined && (

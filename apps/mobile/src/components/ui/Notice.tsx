@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { CORNER, SPACE, TARGET_PT, useTheme, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -35,6 +36,16 @@ export function Notice({
 }: NoticeProps) {
   const { t } = useTranslation();
   const tint = useTheme().tones[tone];
+  const isTextLarge = useIsTextLarge();
+  const button = action && (
+    <Button
+      variant="quiet"
+      tone="main"
+      compact
+      {...action}
+      style={isTextLarge ? styles.under : styles.action}
+    />
+  );
   return (
     <View
       role={tone === 'bad' ? 'alert' : 'status'}
@@ -42,8 +53,11 @@ export function Notice({
       style={[styles.strip, { backgroundColor: tint.highlight, borderColor: tint.line }, style]}
     >
       <Icon name={icon} size={18} color={tint.text} />
-      <AppText style={styles.message}>{message}</AppText>
-      {action && <Button variant="quiet" tone="main" compact {...action} style={styles.action} />}
+      <View style={styles.text}>
+        <AppText style={styles.message}>{message}</AppText>
+        {isTextLarge && button}
+      </View>
+      {!isTextLarge && button}
       {onDismiss && <IconButton icon="close" label={t('dismiss')} onPress={onDismiss} />}
     </View>
   );
@@ -58,6 +72,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.field,
     borderWidth: 1,
   },
-  message: { flex: 1, padding: SPACE.sm },
+  text: { flex: 1 },
+  message: { padding: SPACE.sm },
+  under: { alignSelf: 'flex-start' },
   action: { maxWidth: '45%' },
 });

@@ -53,8 +53,13 @@ export function Segmented<Value extends string>({
 
 const makeStyles = ({ colors, accent }: Theme) =>
   StyleSheet.create({
-    track: { flexDirection: 'row', borderRadius: CORNER.field, backgroundColor: colors.chip },
-    target: { flexGrow: 1, flexShrink: 1, minHeight: TARGET_PT, padding: 3 },
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      borderRadius: CORNER.field,
+      backgroundColor: colors.chip,
+    },
+    target: { flexGrow: 1, flexShrink: 1, minWidth: TARGET_PT, minHeight: TARGET_PT, padding: 3 },
     segment: {
       flexGrow: 1,
       flexDirection: 'row',

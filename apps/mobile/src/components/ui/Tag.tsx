@@ -5,6 +5,9 @@ import { CORNER, SPACE, useStyles, type Theme, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+/** With large text a long label wraps. */
+const LINES_MAX = 2;
+
 interface TagProps {
   label: string;
   color?: LabelColor;
@@ -20,7 +23,7 @@ export const Tag = memo(function Tag({ label, color, tone = 'accent', icon, test
   const text = (
     <AppText
       variant="tag"
-      numberOfLines={1}
+      numberOfLines={LINES_MAX}
       testID={testID}
       style={[styles.label, tint.ink, !icon && [styles.outline, tint.line]]}
     >
@@ -54,7 +57,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingVertical: 1,
     paddingHorizontal: 7,
-    borderRadius: CORNER.round,
+    borderRadius: CORNER.card,
     borderWidth: 1,
   },
   withIcon: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },

@@ -48,33 +48,42 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           : [styles.bar, { paddingBottom: Math.max(insets.bottom, SPACE.xs) }]
       }
     >
-<View role="tablist" aria-label={t('tabs.label')} aria-orientation={wide ? 'vertical' : 'horizontal'} style={wide ? styles.column : styles.row}>
-{TABS.map(({ name, icon, activeIcon, routes: [root] }) => {
-        const active = name === current.name;
-        return (
-          <Press
-            key={name}
-            role="tab"
-            aria-selected={active}
-            aria-label={t(root.title)}
-            testID={`tab-${root.name.toLowerCase()}`}
-            onPress={() => open(name)}
-            outerStyle={!wide && styles.share}
-            style={[styles.tab, wide && styles.railTab, wide && active && styles.railActive]}
-          >
-            <Icon name={active ? activeIcon : icon} size={22} tone={active ? 'accent' : 'quiet'} />
-            <AppText
-              variant="tabLabel"
-              tone={active ? 'main' : 'quiet'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={LABEL_MAX_SCALE}
+      <View
+        role="tablist"
+        aria-label={t('tabs.label')}
+        aria-orientation={wide ? 'vertical' : 'horizontal'}
+        style={wide ? styles.column : styles.row}
+      >
+        {TABS.map(({ name, icon, activeIcon, routes: [root] }) => {
+          const active = name === current.name;
+          return (
+            <Press
+              key={name}
+              role="tab"
+              aria-selected={active}
+              aria-label={t(root.title)}
+              testID={`tab-${root.name.toLowerCase()}`}
+              onPress={() => open(name)}
+              outerStyle={!wide && styles.share}
+              style={[styles.tab, wide && styles.railTab, wide && active && styles.railActive]}
             >
-              {t(root.title)}
-            </AppText>
-          </Press>
-        );
-      })}
-</View>
+              <Icon
+                name={active ? activeIcon : icon}
+                size={22}
+                tone={active ? 'accent' : 'quiet'}
+              />
+              <AppText
+                variant="tabLabel"
+                tone={active ? 'main' : 'quiet'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={LABEL_MAX_SCALE}
+              >
+                {t(root.title)}
+              </AppText>
+            </Press>
+          );
+        })}
+      </View>
     </View>
   );
 }
