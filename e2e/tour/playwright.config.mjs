@@ -10,6 +10,7 @@ const LARGE_TEXT = '--blink-settings=defaultFontSize=32';
 const project = (name, width, height, { args = [], axe = false, ...use } = {}) => ({
   name,
   metadata: { axe },
+  grepInvert: axe ? undefined : /@keyboard/,
   use: {
     ...use,
     viewport: { width, height },

@@ -70,7 +70,7 @@ test('sets', async ({ page, guide }) => {
   // The toast must not stand in its way.
   await byId(page, 'set-undo').click({ trial: true, timeout: 3_000 });
   await guide.stop('set-toast');
-  await guide.stop('set-empty', ...(isWide(page) ? ['tab-sets'] : ['back']), 'set-new');
+  await guide.stop('set-empty', 'back', 'set-new');
 });
 
 test('the stage', async ({ page, guide }) => {
@@ -109,8 +109,9 @@ test('recordings', async ({ page, guide }, info) => {
   await guide.sheet('player-rename', 'recording-rename');
   await guide.sheet('player-line', 'transcript-add');
   await page.goto('/live');
-  await guide.stop('live-recording', 'record-choice-video', 'live-start');
+  await guide.press('record-choice-video', 'live-start');
   await expect(byId(page, 'record-elapsed')).toContainText(/0:0[2-9]|0:[1-5]/);
+  await guide.stop('live-recording');
   await guide.press('live-end', 'confirm-accept');
   await guide.stop('player-video', 'recording-row');
   await guide.sheet('player-export', 'recording-export');
@@ -136,7 +137,9 @@ test('import', async ({ page, guide }) => {
   await guide.sheet('import-split', 'piece-split');
   await guide.stop('import-titles', 'import-titles');
   await guide.sheet('import-title', 'piece-title');
-  await guide.stop('import-saved', 'import-save');
+  await guide.press('import-save');
+  await byId(page, 'import-banner').waitFor();
+  await guide.stop('import-saved');
 });
 
 test('settings', async ({ page, guide }) => {

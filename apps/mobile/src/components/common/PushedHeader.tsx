@@ -31,7 +31,7 @@ export function PushedHeader({ title, onBack, children }: PushedHeaderProps) {
     </AppText>
   );
   return (
-    <View style={[styles.header, isTextLarge && !!title && [styles.wraps, styles.shrinks]]}>
+    <View style={[styles.header, isTextLarge && !!title && styles.wraps]}>
       <View style={styles.side}>
         <IconButton
           icon="chevron-back"
@@ -42,7 +42,14 @@ export function PushedHeader({ title, onBack, children }: PushedHeaderProps) {
         />
       </View>
       {!isTextLarge && heading}
-      <View style={[styles.side, styles.end, !children && styles.vacant, !title && styles.wraps]}>
+      <View
+        style={[
+          styles.side,
+          styles.end,
+          !children && styles.vacant,
+          !title && [styles.wraps, styles.shrinks],
+        ]}
+      >
         {children}
       </View>
       {isTextLarge && heading}
@@ -64,7 +71,7 @@ const styles = StyleSheet.create({
   vacant: { flexBasis: TARGET_PT },
   // With large text, the title or worded buttons take a second line.
   wraps: { flexWrap: 'wrap', rowGap: 0 },
-  shrinks: { flexShrink: 1, flexBasis: 0 },
+  shrinks: { flexShrink: 1 },
   title: { flexShrink: 1, textAlign: 'center' },
   ownLine: { width: '100%', paddingHorizontal: SPACE.xs },
 });

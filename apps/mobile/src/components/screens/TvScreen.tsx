@@ -39,7 +39,7 @@ function Tv() {
     backgroundColor: colors.page,
   };
   return (
-    <View id={ROOT_ID} role="main" style={[styles.fill, page]}>
+    <View id={ROOT_ID} style={[styles.fill, page]}>
       {!place.isOpen && (
         <View role="navigation" style={styles.tabs}>
           {(Object.keys(TABS) as TabName[]).map((name) => (

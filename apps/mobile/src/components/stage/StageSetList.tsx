@@ -47,7 +47,11 @@ export const StageSetList = memo(function StageSetList(props: StageSetListProps)
         <ScrollView role="list" aria-label={t('live.setList')} tabIndex={0}>
           {lines.map(({ id, label, startSec }) => (
             <View key={id} role="listitem" testID="live-line" style={styles.line}>
-              <AppText variant="detailTitle" style={[styles.grows, styles.label]}>
+              <AppText
+                variant="detailTitle"
+                maxFontSizeMultiplier={1.2}
+                style={[styles.grows, styles.label]}
+              >
                 {shownTitle(label)}
               </AppText>
               <AppText variant="time" tone="second">

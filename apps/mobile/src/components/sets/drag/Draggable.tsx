@@ -4,6 +4,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { SPACE, useStyles, type Theme } from '@/theme';
 import type { Cargo, DragController } from './dragController';
 import { rowGesture, type Swipe } from './rowGesture';
@@ -22,6 +23,7 @@ export function Draggable(props: DraggableProps) {
   const styles = useStyles(makeStyles);
   const [offset] = useState(() => new Animated.Value(0));
   const [swiping, setSwiping] = useState(false);
+  const still = useReducedMotion();
   const latest = useRef(props);
   useEffect(() => {
     latest.current = props;
@@ -38,13 +40,13 @@ export function Draggable(props: DraggableProps) {
       onStart: () => setSwiping(true),
       onEnd(removes) {
         if (removes) latest.current.onSwipedAway?.();
-        const home = { toValue: 0, duration: RETURN_MS, useNativeDriver: false };
+        const home = { toValue: 0, duration: still ? 0 : RETURN_MS, useNativeDriver: false };
         Animated.timing(offset, home).start(({ finished }) => finished && setSwiping(false));
       },
     };
     // eslint-disable-next-line react-hooks/refs -- The gesture reads it when it fires, not now.
     return rowGesture(controller, () => latest.current.cargo, swipeable ? swipe : undefined);
-  }, [controller, gestureDue, offset, swipeable]);
+  }, [controller, gestureDue, offset, still, swipeable]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
