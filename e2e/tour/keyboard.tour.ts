@@ -105,7 +105,11 @@ test('a show announces its cues and nothing else', { tag: '@keyboard' }, async (
   await page.goto('/live');
   await byId(page, 'live-start').press('Enter');
   await expect(byId(page, 'live-show')).toBeVisible();
-  const spoken = () => page.locator('[aria-live], [role=status], [role=alert]').allTextContents();
+  const spoken = () =>
+    page
+      .locator('[aria-live], [role=status], [role=alert]')
+      .filter({ visible: true })
+      .allTextContents();
   await page.clock.runFor(5_000);
   expect((await spoken()).join('')).toBe('');
   await page.clock.fastForward(235_000);

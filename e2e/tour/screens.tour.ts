@@ -70,7 +70,7 @@ test('sets', async ({ page, guide }) => {
   // The toast must not stand in its way.
   await byId(page, 'set-undo').click({ trial: true, timeout: 3_000 });
   await guide.stop('set-toast');
-  await guide.stop('set-empty', 'back', 'set-new');
+  await guide.stop('set-empty', isWide(page) ? 'tab-sets' : 'back', 'set-new');
 });
 
 test('the stage', async ({ page, guide }) => {

@@ -9,13 +9,15 @@ import { SPACE, TARGET_PT } from '@/theme';
 
 interface PushedHeaderProps {
   title?: string;
+  /** The screen's heading for screen readers, where it shows none. */
+  spokenTitle?: string;
   /** In place of going back. */
   onBack?: () => void;
   /** Icon buttons at the end. */
   children?: ReactNode;
 }
 
-export function PushedHeader({ title, onBack, children }: PushedHeaderProps) {
+export function PushedHeader({ title, spokenTitle, onBack, children }: PushedHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
@@ -41,6 +43,14 @@ export function PushedHeader({ title, onBack, children }: PushedHeaderProps) {
           onPress={onBack ?? navigation.goBack}
         />
       </View>
+      {!title && (
+        <View
+          role="heading"
+          aria-level={1}
+          aria-label={spokenTitle ?? t('appName')}
+          style={styles.unseen}
+        />
+      )}
       {!isTextLarge && heading}
       <View
         style={[
@@ -73,5 +83,6 @@ const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap', rowGap: 0 },
   shrinks: { flexShrink: 1 },
   title: { flexShrink: 1, textAlign: 'center' },
+  unseen: { position: 'absolute', width: 1, height: 1 },
   ownLine: { width: '100%', paddingHorizontal: SPACE.xs },
 });

@@ -94,7 +94,10 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
     <Screen testID="bit-editor" leastHeight={onlyWords ? WORDS_HEIGHT_PT : LEAST_HEIGHT_PT}>
       <View style={styles.columns}>
         <View style={styles.fill}>
-          <PushedHeader title={onlyWords ? t('versions.spoken', bit.shown) : undefined}>
+          <PushedHeader
+            spokenTitle={bit.details.title || t('common:untitledBit')}
+            title={onlyWords ? t('versions.spoken', bit.shown) : undefined}
+          >
             {wide && (
               <IconButton
                 icon="brush-outline"

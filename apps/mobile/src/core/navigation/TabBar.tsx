@@ -2,7 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     if (name !== current.name) return navigation.navigate(name);
     // Lists scroll to their top on this event.
     navigation.emit({ type: 'tabPress', target: current.key, canPreventDefault: true });
-    if (!atRoot) navigation.dispatch({ ...StackActions.popToTop(), target: current.state?.key });
+    if (!atRoot) navigation.navigate(rootName);
   }
 
   return (
