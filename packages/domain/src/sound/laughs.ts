@@ -15,10 +15,12 @@ const WAVER_MAX_DB = 3.9;
 const OPENNESS_MIN_DB = -1.5;
 /** High over mid. Applause is brighter. */
 const BRIGHTNESS_MAX_DB = -2.5;
-/** What a laugh may miss the three limits above by, as it swells and dies away. */
-const SLACK = { waverDb: 0.5, opennessDb: 3, brightnessDb: 1 };
-/** Thin applause is no brighter than a laugh, but its claps stand out. */
-const CRACKLE_MAX = 3.3;
+/** Thin applause is no brighter than a laugh, but its claps stand out of the wash. */
+const CRACKLE_MAX = 3;
+/** What a laugh may miss the four limits above by, as it swells and dies away. */
+const SLACK = { waverDb: 0.5, opennessDb: 3, brightnessDb: 1, crackle: 0.3 };
+/** A held note, such as a boo, is nearer to a pure tone than any laugh is throughout. */
+const CRACKLE_MIN = 2.6;
 /** One lucky window is not a laugh. */
 const CLEAR_WINDOWS_MIN = 2;
 
@@ -49,13 +51,18 @@ function judge(window: Bands[], room: number[]) {
   const brightness = mean(brightnesses);
   if (openness < OPENNESS_MIN_DB - SLACK.opennessDb) return null;
   if (brightness > BRIGHTNESS_MAX_DB + SLACK.brightnessDb) return null;
-  if (mean(window.map(({ crackle }) => crackle)) > CRACKLE_MAX) return null;
+  const crackle = mean(window.map((bands) => bands.crackle));
+  if (crackle > CRACKLE_MAX + SLACK.crackle) return null;
   const overQuiet = level - Math.min(...room);
   if (overQuiet < OVER_QUIET_MIN_DB || Math.max(...room) - level > UNDER_LOUD_MAX_DB) return null;
   const waver = mean([mids, openings, brightnesses].map(waverOf));
   if (waver > WAVER_MAX_DB + SLACK.waverDb) return null;
   const clear =
-    waver <= WAVER_MAX_DB && openness >= OPENNESS_MIN_DB && brightness <= BRIGHTNESS_MAX_DB;
+    waver <= WAVER_MAX_DB &&
+    openness >= OPENNESS_MIN_DB &&
+    brightness <= BRIGHTNESS_MAX_DB &&
+    crackle >= CRACKLE_MIN &&
+    crackle <= CRACKLE_MAX;
   return { overQuiet, clear };
 }
 

@@ -1,6 +1,6 @@
 import { createAnalyser, withFoundLaughs } from '../analyser';
 import { samplesOfMs } from '../pcm';
-import { applause, joined, laughter, oneJoke, quietRoom, speech } from './madeSound';
+import { applause, booing, joined, laughter, oneJoke, quietRoom, speech } from './madeSound';
 
 function analyse(samples, chunk = samples.length) {
   const analyser = createAnalyser();
@@ -22,6 +22,7 @@ test.each([
   ['a quiet room', () => quietRoom(5)],
   ['speech', () => speech(15)],
   ['applause', () => applause(5)],
+  ['a held note', () => booing(3)],
   ['a burst too short for a laugh', () => laughter(0.3)],
 ])('%s gets no mark', (_, make) => {
   expect(analyse(joined(quietRoom(1), make(), quietRoom(1))).laughs).toEqual([]);

@@ -56,6 +56,12 @@ export function applause(seconds: number) {
   });
 }
 
+/** Two voices that hold one open note. */
+export function booing(seconds: number) {
+  const voice = (hz: number, sec: number) => Math.sin(2 * Math.PI * hz * sec);
+  return sound(seconds, (sec) => 0.05 * (voice(880, sec) + voice(1_130, sec)));
+}
+
 export function joined(...parts: Float32Array[]) {
   const whole = new Float32Array(parts.reduce((sum, { length }) => sum + length, 0));
   parts.reduce((at, part) => (whole.set(part, at), at + part.length), 0);
