@@ -1,5 +1,6 @@
-import { SAMPLE_RATE_HZ, msOfSamples, wavOf } from '@notebook/domain/sound/pcm';
+import { SAMPLE_RATE_HZ, wavOf } from '@notebook/domain/sound/pcm';
 import type { Heard } from '@notebook/domain/transcripts/lines';
+import { spreadOverSpeech } from '@notebook/domain/transcripts/spread';
 import { File } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import {
@@ -24,11 +25,10 @@ export function ownLanguage(languages: string[]): string | undefined {
   return [languageTag, 'en-US'].find((tag) => forms.includes(tag)) ?? forms[0];
 }
 
-/** Android 13 times no words. Its phrases then share the piece by their length. */
-function heardOf(results: ExpoSpeechRecognitionResult[], durationMs: number): Heard[] {
+/** Android 13 times no words. */
+function heardOf(results: ExpoSpeechRecognitionResult[], samples: Float32Array): Heard[] {
   if (results.some(({ segments }) => segments.length === 0)) {
-    const text = results.map(({ transcript }) => transcript).join(' ');
-    return [{ startMs: 0, endMs: durationMs, text }];
+    return spreadOverSpeech(results.map(({ transcript }) => transcript).join(' '), samples);
   }
   return results
     .flatMap(({ segments }) => segments)
@@ -83,7 +83,7 @@ export const recogniser =
         { ...options, audioSource, continuous: true, addsPunctuation: true, maxAlternatives: 1 },
         signal,
       );
-      return heardOf(results, msOfSamples(samples.length));
+      return heardOf(results, samples);
     } finally {
       folder.delete();
     }
