@@ -57,3 +57,15 @@ test('permission that comes after Stop leaves the microphone off and stores noth
   await waitFor(() => expect(equipment.tidy).toHaveBeenCalled());
   expect([tape.on, recorder.state().phase, await stored()]).toEqual([false, 'idle', []]);
 });
+
+test('a take of which nothing can be played is reported once, and stores nothing', async () => {
+  const { launch, roll, stored, equipment } = await studio();
+  equipment.collect.mockResolvedValue(null);
+  await roll();
+  const told = jest.fn();
+  for (const recorder of [launch(), launch()]) {
+    recorder.onResult(told);
+    await recorder.recover();
+  }
+  expect([told.mock.calls, await stored()]).toMatchObject([[[{ type: 'empty' }]], []]);
+});
