@@ -42,6 +42,16 @@ test(
   },
 );
 
+test('a file that cannot be played says so', { tag: '@phone' }, async ({ page }, info) => {
+  await page.goto('/settings');
+  const take = { file: 'take.webm', bytes: new Uint8Array(500), durationMs: 15_000 };
+  await importTake(page, info.outputPath('take.zip'), take);
+  await page.goto('/recordings/take');
+  await expect(byId(page, 'player-failed')).toBeVisible();
+  await expect(byId(page, 'transcript-failure')).toContainText('could not be read');
+  await expect(page.getByText('Finding the laughs')).toHaveCount(0);
+});
+
 test(
   'a spoken idea becomes one bit even where nothing can transcribe it',
   { tag: '@phone' },

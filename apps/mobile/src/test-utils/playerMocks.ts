@@ -1,5 +1,6 @@
-// Players that never load. Playback itself is checked in a browser.
+// Players that open their file and never report it. Playback itself is checked in a browser.
 const silent = {
+  isLoaded: true,
   playing: false,
   status: 'idle',
   currentTime: 0,

@@ -13,6 +13,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useHearingStatus } from '@/hooks/useHearing';
 import { useServices } from '@/hooks/useServices';
 import { useUndoable } from '@/hooks/useUndoable';
 import { CORNER, SPACE, useStyles, type Theme } from '@/theme';
@@ -77,14 +78,17 @@ interface LaughSectionProps {
   recording: Recording;
   part: Stretch;
   positionMs: number;
+  hasFile: boolean;
   onLaugh: (laugh: Laugh) => void;
 }
 
-export function LaughSection({ recording, part, positionMs, onLaugh }: LaughSectionProps) {
+export function LaughSection({ recording, part, positionMs, hasFile, onLaugh }: LaughSectionProps) {
   const { t } = useTranslation('recordings');
   const { notebook } = useServices();
   const attempt = useAttempt();
   const laughs = useMemo(() => laughsWithin(recording.laughs, part), [recording.laughs, part]);
+  const unreadable = useHearingStatus(recording.id)?.state === 'failed';
+  const unanalysed = hasFile && !unreadable ? 'listening' : 'unheard';
   const outside = positionMs < part.startMs || positionMs > part.endMs;
   const add = () =>
     void attempt(() =>
@@ -115,7 +119,7 @@ export function LaughSection({ recording, part, positionMs, onLaugh }: LaughSect
         <Markers recordingId={recording.id} laughs={laughs} onLaugh={onLaugh} />
       ) : (
         <AppText tone="second">
-          {t(recording.peaks === null ? 'laughs.listening' : 'laughs.none')}
+          {t(`laughs.${recording.peaks === null ? unanalysed : 'none'}`)}
         </AppText>
       )}
     </PlayerSection>

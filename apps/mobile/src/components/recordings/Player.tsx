@@ -68,7 +68,9 @@ export function Player({
         </AppText>
       </View>
       {uri === null && <Notice tone="caution" message={t('player.elsewhere')} />}
-      {uri !== null && failed && <Notice tone="bad" message={t('player.failed')} />}
+      {uri !== null && failed && (
+        <Notice tone="bad" message={t('player.failed')} testID="player-failed" />
+      )}
       {playable && picture}
       <Waveform
         {...{ recording, part, positionMs }}
@@ -76,7 +78,7 @@ export function Player({
         onLaugh={hear}
         onTrim={trimming.move}
       />
-      <LaughSection {...{ recording, part, positionMs }} onLaugh={hear} />
+      <LaughSection {...{ recording, part, positionMs }} hasFile={uri !== null} onLaugh={hear} />
       <TranscriptPanel
         {...{ recording, positionMs }}
         hasFile={uri !== null}
