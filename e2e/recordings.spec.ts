@@ -87,7 +87,12 @@ test(
     await pressOn(page, 'player-waveform', 'Home', 'PageUp', 'PageUp', 'ArrowLeft');
     await byId(page, 'laugh-add').click();
     const marker = page.getByRole('button', { name: 'Laugh at 0:19', exact: true });
+    await byId(page, 'transcript-add').click();
+    await byId(page, 'transcript-input').fill('That is my time.');
+    await byId(page, 'transcript-done').click();
+    await expect(byId(page, 'player-caption')).toHaveText('That is my time.');
     await marker.click();
+    await expect(byId(page, 'player-caption')).toHaveCount(0);
     await expect.poll(() => secondsOf(page, 'player-waveform')).toBeLessThan(19);
     await expect(byId(page, 'player-toggle')).toHaveAccessibleName('Pause');
     await expect(byId(page, 'player-toggle')).toHaveAccessibleName('Play');
@@ -108,6 +113,8 @@ test(
     await expect(marker).toBeVisible();
     await expect.poll(() => secondsOf(page, 'player-waveform')).toBe(10);
     await expectToPlay(page);
+    await page.getByRole('button', { name: 'Remove the laugh at 0:19' }).click();
+    await expect(marker).toHaveCount(0);
     await byId(page, 'trim-reset').click();
     expect(await secondsOf(page, 'trim-end')).toBeGreaterThanOrEqual(20);
   },
