@@ -10,32 +10,32 @@ export interface Delivery {
   remove(): void;
 }
 
-/** Length, id, start and set, as PhoneLink.swift names it. */
-const NAME_PATTERN = /^(\d{1,10})\.([\w-]{1,128})\.(\d{1,14})\.([\w-]{0,128})\.aac$/;
+/** Length, id, start and set, as Show.swift names it. A `.show` file stands for one not recorded. */
+const NAME_PATTERN = /^(\d{1,10})\.([\w-]{1,128})\.(\d{1,14})\.([\w-]{0,128})\.(aac|show)$/;
 
-/** Logs the show with its recording. The file is removed last, so a failure loses nothing. */
+/** Logs the show, with any recording. The file is removed last, so a failure loses nothing. */
 export async function receiveDelivery(notebook: Notebook, delivery: Delivery): Promise<void> {
-  const [, length, id, start, setId] = NAME_PATTERN.exec(delivery.name) ?? [];
+  const [, length, id, start, setId, ending] = NAME_PATTERN.exec(delivery.name) ?? [];
   if (!id) return;
   // An envelope outlasts deletion, so a late second copy brings nothing back.
-  const known = await notebook.read((db) => db.envelopes('recording', [id]));
+  const known = await notebook.read((db) => db.envelopes('show', [id]));
   if (!known.has(id)) {
-    const file = `${id}.aac`;
+    const file = ending === 'aac' ? `${id}.aac` : undefined;
     const durationMs = Number(length);
     const startedAt = Number(start);
-    await delivery.copyToMedia(file);
+    if (file) await delivery.copyToMedia(file);
     await notebook.write(async (tx) => {
-      tx.put(
-        'recording',
-        newRecording({ id, kind: 'audio', source: 'show', file, durationMs, createdAt: startedAt }),
-      );
+      if (file) {
+        const fields = { id, file, durationMs, createdAt: startedAt };
+        tx.put('recording', newRecording({ ...fields, kind: 'audio', source: 'show' }));
+      }
       await createShow(tx, {
         id,
         startedAt,
         setId: setId || null,
         snapshot: setId ? await snapshotOfSet(tx, setId) : [],
         stageSec: durationMs / 1_000,
-        recordingIds: [id],
+        recordingIds: file ? [id] : [],
       });
     });
   }

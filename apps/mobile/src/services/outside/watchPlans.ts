@@ -26,7 +26,7 @@ const finished = (plan: ShowPlan, setId: string, detail: string) => ({
     isTimeUp: isTimeUp(cue),
     text: isTimeUp(cue)
       ? i18n.t('stage:cue.timeUp')
-      : i18n.t('outside:left', { time: clockText(cue.remainingSec) }),
+      : i18n.t('stage:cue.left', { clock: clockText(cue.remainingSec) }),
   })),
   lines: plan.lines.map(({ label, startSec }, index) => ({
     id: String(index),

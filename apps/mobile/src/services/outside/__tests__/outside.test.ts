@@ -94,6 +94,23 @@ test('a recording delivered twice arrives once, and stays deleted', async () => 
   expect(file.remove).toHaveBeenCalledTimes(3);
 });
 
+test('a show without a recording arrives once too, and stays deleted', async () => {
+  const device = await deviceWithSet();
+  const { notebook, setId } = device;
+  const note = { ...delivery(device), name: `312600.run-1.${STARTED_AT}.${setId}.show` };
+  await receiveDelivery(notebook, note);
+  await receiveDelivery(notebook, note);
+  expect(await notebook.read((db) => db.all('show'))).toMatchObject([
+    { date: '2027-01-05', setName: 'Tight five', stageSec: 313, recordingIds: [], snapshot: [{}] },
+  ]);
+  expect(await notebook.read((db) => db.all('recording'))).toEqual([]);
+  await notebook.write((tx) => tx.destroy('show', 'run-1'));
+  await receiveDelivery(notebook, note);
+  expect(await notebook.read((db) => db.all('show'))).toEqual([]);
+  expect(note.copyToMedia).not.toHaveBeenCalled();
+  expect(note.remove).toHaveBeenCalledTimes(3);
+});
+
 test('a delivery that cannot be copied is kept for another try', async () => {
   const device = await deviceWithSet();
   const file = delivery({ ...device, setId: '' });
