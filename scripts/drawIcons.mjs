@@ -1,7 +1,8 @@
 // Draws the app's mark, a microphone before a page, and writes each file that the platforms need.
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { TV_PICTURES } from '../apps/mobile/config/tv.js';
 import { ensureChromium } from './lib/chromium.mjs';
 import { APP } from './lib/project.mjs';
 
@@ -28,7 +29,7 @@ const draw = ({ scale, ground = '' }) =>
 const square = (cornerRadius = 0) =>
   `<rect width="100" height="100" rx="${cornerRadius}" fill="${NIGHT}"/>`;
 
-writeFileSync(path.join(APP, 'public/icon.svg'), draw({ scale: 1.2, ground: square(22) }));
+writeFileSync(path.join(APP, 'public/icon.svg'), draw({ scale: 1.06, ground: square(22) }));
 
 const alternates = Object.entries(APP_ICONS).flatMap(([name, inks]) => {
   const swaps = new Map([
@@ -40,7 +41,7 @@ const alternates = Object.entries(APP_ICONS).flatMap(([name, inks]) => {
     svg.replace(/#\w{6}\b/g, (ink) => swaps.get(ink) ?? ink);
   return [
     [`icon${name}.png`, inked(draw({ scale: 1, ground: square() }))],
-    [`mark${name}.png`, inked(draw({ scale: 0.72 }))],
+    [`mark${name}.png`, inked(draw({ scale: 0.62 }))],
   ];
 });
 
@@ -49,20 +50,29 @@ const page = await browser.newPage({ viewport: { width: SIZE_PX, height: SIZE_PX
 for (const [name, svg] of Object.entries({
   'icon.png': draw({ scale: 1, ground: square() }),
   // Android may crop an adaptive icon to a circle 61% as wide.
-  'mark.png': draw({ scale: 0.72 }),
+  'mark.png': draw({ scale: 0.62 }),
   ...Object.fromEntries(alternates),
 })) {
   await page.setContent(`<body style="margin: 0; display: grid">${svg}</body>`);
   await page.screenshot({ path: path.join(APP, 'assets', name), omitBackground: true });
 }
 for (const [name, width, svg] of /** @type {const} */ ([
-  ['icon-192.png', 192, draw({ scale: 1.2, ground: square(22) })],
-  ['icon-512.png', 512, draw({ scale: 1.2, ground: square(22) })],
+  ['icon-192.png', 192, draw({ scale: 1.06, ground: square(22) })],
+  ['icon-512.png', 512, draw({ scale: 1.06, ground: square(22) })],
   // The system may crop this one to a circle 80% as wide.
   ['icon-maskable.png', 512, draw({ scale: 0.94, ground: square() })],
 ])) {
   await page.setViewportSize({ width, height: width });
   await page.setContent(`<body style="margin: 0; display: grid">${svg}</body>`);
   await page.screenshot({ path: path.join(APP, 'public', name), omitBackground: true });
+}
+// A TV's launcher writes no name under an icon, so the picture carries it.
+mkdirSync(path.join(APP, 'assets/tv'), { recursive: true });
+for (const [name, [width = 0, height = 0]] of Object.entries(TV_PICTURES)) {
+  await page.setViewportSize({ width, height });
+  await page.setContent(`<body style="margin: 0; height: 100vh; display: flex; align-items: center;
+    justify-content: center; gap: 4vh; background: ${NIGHT}; color: ${GOLD}; font: bold 15vh/1.1 serif">
+    <div style="width: 52vh; display: grid">${draw({ scale: 1.3 })}</div>Comedy Set<br>Notebook</body>`);
+  await page.screenshot({ path: path.join(APP, 'assets/tv', `${name}.png`) });
 }
 await browser.close();
