@@ -1,10 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import { readSwitches } from './config/switches';
+import { configForTv } from './config/tv';
 import { version } from './package.json';
 
 const APP_ID = 'app.comedyset.notebook';
 const NIGHT = '#0E0D10';
-const MICROPHONE_USE = 'Records your shows and practice runs.';
-const CAMERA_USE = 'The camera records your shows on video, and photographs pages for import.';
 
 const config: ExpoConfig = {
   name: 'Comedy Set Notebook',
@@ -49,48 +49,27 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 280, backgroundColor: NIGHT }],
     ['expo-sqlite', { enableFTS: true }],
     'expo-localization',
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: CAMERA_USE,
-        photosPermission: 'Photos of pages are read on this device and turned into bits.',
-      },
-    ],
-    ['expo-audio', { microphonePermission: MICROPHONE_USE, enableBackgroundRecording: true }],
-    [
-      'expo-camera',
-      {
-        cameraPermission: CAMERA_USE,
-        microphonePermission: MICROPHONE_USE,
-        barcodeScannerEnabled: false,
-      },
-    ],
+    'expo-image-picker',
+    ['expo-audio', { enableBackgroundRecording: true }],
+    ['expo-camera', { barcodeScannerEnabled: false }],
     ['expo-video', { supportsBackgroundPlayback: true }],
-    [
-      'expo-media-library',
-      { savePhotosPermission: 'Saves the videos that you export.', granularPermissions: [] },
-    ],
-    [
-      'expo-local-authentication',
-      { faceIDPermission: 'Unlocks your notebook when the app lock is on.' },
-    ],
+    ['expo-media-library', { granularPermissions: [] }],
+    'expo-local-authentication',
     [
       'expo-speech-recognition',
       {
-        speechRecognitionPermission:
-          'Turns your recordings into text that you can search and edit.',
         androidSpeechServicePackages: [
           'com.google.android.tts',
           'com.google.android.googlequicksearchbox',
         ],
       },
     ],
-    // Widgets, shortcuts, icons, watch and car. Their switches are in config/switches.js.
+    // Permission texts, icons, widgets, watch and car. The switches are in config/switches.js.
     './config/withExtras',
   ],
 };
 
-export default config;
+export default readSwitches().tv ? configForTv(config) : config;

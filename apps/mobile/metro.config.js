@@ -1,5 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { readSwitches } = require('./config/switches');
+const { metroForTv } = require('./config/tv');
 const copyRecognizer = require('./copyRecognizer');
 
 // Every kind of build loads this file, Xcode's and Gradle's too.
@@ -33,5 +35,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '../../.cache/metro') }),
 ];
+
+if (readSwitches().tv) metroForTv(config);
 
 module.exports = config;

@@ -12,6 +12,8 @@ const SWITCHES = {
   watch: false,
   /** CarPlay, which needs an entitlement that Apple grants, and Android Auto. */
   car: false,
+  /** Apple TV and Android TV, in place of the phone app and all the above. See config/tv.js. */
+  tv: false,
 };
 
 /** `NOTEBOOK_SWITCHES=widgets,car` turns on exactly those, for one command. */

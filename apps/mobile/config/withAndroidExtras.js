@@ -23,7 +23,7 @@ const COMPONENTS = {
         'android:name': 'app.comedyset.extras.CaptureTile',
         'android:exported': 'true',
         'android:icon': '@drawable/capture_tile',
-        'android:label': '@string/capture_tile',
+        'android:label': '@string/outside_recordBit',
         'android:permission': 'android.permission.BIND_QUICK_SETTINGS_TILE',
       },
       'intent-filter': [{ action: [named('android.service.quicksettings.action.QS_TILE')] }],
@@ -73,10 +73,10 @@ const COMPONENTS = {
 };
 
 const WIDGETS = [
-  { name: 'Capture', label: 'Record a bit', minWidth: '110dp', minHeight: '40dp' },
+  { name: 'Capture', label: '@string/outside_recordBit', minWidth: '110dp', minHeight: '40dp' },
   {
     name: 'CurrentSet',
-    label: 'Current set',
+    label: '@string/outside_currentSet',
     minWidth: '180dp',
     minHeight: '180dp',
     resizeMode: 'horizontal|vertical',
@@ -108,6 +108,17 @@ function withComponent(config, name) {
   });
 }
 
+/** The camera's manifest would have Google Play fetch a scanner. @type {(config: Config) => Config} */
+const withoutScanner = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const manifest = AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    const $ = { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' };
+    AndroidConfig.Manifest.removeMetaDataItemFromMainApplication(application, $['android:name']);
+    (application['meta-data'] ??= []).push({ $ });
+    return mod;
+  });
+
 /** @type {(config: Config) => Config} */
 const withMedia3 = (config) =>
   withAppBuildGradle(config, (mod) => {
@@ -134,7 +145,7 @@ function withAndroidExtras(config, switches) {
     ],
   };
   const names = /** @type {(keyof typeof COMPONENTS)[]} */ (Object.keys(COMPONENTS));
-  config = names.filter((name) => switches[name]).reduce(withComponent, config);
+  config = names.filter((name) => switches[name]).reduce(withComponent, withoutScanner(config));
   if (switches.car) config = withMedia3(config);
   return switches.widgets
     ? withPlugins(config, [['react-native-android-widget', { widgets: WIDGETS }]])

@@ -1,6 +1,7 @@
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { IOSConfig, withPlugins, withXcodeProject } = require('expo/config-plugins');
+const { withPhrasesSpelled } = require('./nativeText');
 
 /** @typedef {import('expo/config').ExpoConfig} Config */
 
@@ -28,7 +29,7 @@ const CAR_SCENES = {
 const withSource = (config, file) =>
   IOSConfig.XcodeProjectFile.withBuildSourceFile(config, {
     filePath: path.basename(file),
-    contents: readFileSync(require.resolve(`../targets/${file}`), 'utf8'),
+    contents: withPhrasesSpelled(readFileSync(require.resolve(`../targets/${file}`), 'utf8')),
     overwrite: true,
   });
 

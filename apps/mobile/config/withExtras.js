@@ -3,6 +3,7 @@ const APP_ICONS = require('./appIcons.json');
 const { readSwitches } = require('./switches');
 const { withAndroidExtras } = require('./withAndroidExtras');
 const { withAppleExtras } = require('./withAppleExtras');
+const { withNativeText } = require('./withNativeText');
 
 const alternateIcons = Object.entries(APP_ICONS).map(([name, { ground }]) => ({
   name,
@@ -23,6 +24,7 @@ module.exports = function withExtras(config) {
   const appGroup = `group.${config.ios?.bundleIdentifier}`;
   config.extra = { ...config.extra, switches, appGroup };
   return withPlugins(config, [
+    [withNativeText, switches],
     [withAndroidExtras, switches],
     [withAppleExtras, { switches, appGroup }],
     ['expo-alternate-app-icons', alternateIcons],
