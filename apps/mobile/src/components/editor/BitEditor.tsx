@@ -93,7 +93,7 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
   return (
     <Screen testID="bit-editor" leastHeight={onlyWords ? WORDS_HEIGHT_PT : LEAST_HEIGHT_PT}>
       <View style={styles.columns}>
-        <View style={styles.fill}>
+        <View style={[styles.fill, drawing.isBeside && styles.besideDrawing]}>
           <PushedHeader
             spokenTitle={bit.details.title || t('common:untitledBit')}
             title={onlyWords ? t('versions.spoken', bit.shown) : undefined}
@@ -216,6 +216,8 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
 const makeStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
+    // The header's buttons need this much to stay on one line.
+    besideDrawing: { minWidth: 380 },
     columns: { flex: 1, flexDirection: 'row' },
     heading: { gap: SPACE.xs, zIndex: 1 },
     hidden: { display: 'none' },
