@@ -216,8 +216,8 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
 const makeStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
-    // The header's buttons need this much to stay on one line.
-    besideDrawing: { minWidth: 380 },
+    // On the narrowest tablet, this keeps both the header and the drawing tools on one line.
+    besideDrawing: { minWidth: 366 },
     columns: { flex: 1, flexDirection: 'row' },
     heading: { gap: SPACE.xs, zIndex: 1 },
     hidden: { display: 'none' },
