@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { byId, expect, rowTexts, test } from '../support';
+import { byId, capture, expect, rowTexts, test } from '../support';
 import { lendCloudFolder } from '../support/cloudFolder';
 import { chances } from './chance';
 import {
@@ -14,7 +14,6 @@ import {
   syncJob,
 } from './jobs';
 
-const TYPING_KILLS = 14;
 const MB = 1_000_000;
 const LEAST_BYTES_PER_BIT = 1_500;
 /** About as long as a job takes on an idle machine. */
@@ -31,7 +30,11 @@ const MOMENTS = {
   'as it is shown as done': ({ done }) => expect(done).toBeVisible(),
 };
 const [ANY, HALF_WRITTEN, DONE] = Object.keys(MOMENTS);
-const ROUNDS = [...Array(7).fill(HALF_WRITTEN), ...Array(4).fill(ANY), DONE];
+/** Each series is one profile. A kill that may let the job through has to be its last. */
+const SERIES = [ANY, ANY, DONE].map((last) => [HALF_WRITTEN, HALF_WRITTEN, HALF_WRITTEN, last]);
+const SYNC_ROUNDS = [HALF_WRITTEN, ANY, DONE, HALF_WRITTEN, ANY, HALF_WRITTEN];
+const TYPING_SERIES = 4;
+const KILLS_PER_TYPING_SERIES = 5;
 
 /** Starts the job and kills the browser. Half the time, the next launch is killed too. */
 async function killDuring(job, { profile, page, disk }, moment, round) {
@@ -43,7 +46,9 @@ async function killDuring(job, { profile, page, disk }, moment, round) {
   ]);
   await profile.kill();
   const wasMidWrite = disk.isMidWrite();
-  console.log(`  ${wasMidWrite ? 'hot' : 'no hot'} journal, ${disk.databaseBytes() / MB} MB`);
+  console.log(
+    `  killed ${moment}: ${wasMidWrite ? 'hot' : 'no hot'} journal, ${disk.databaseBytes() / MB} MB`,
+  );
   if (again < 0.5) {
     await profile.open('/');
     await sleep(recovery * RECOVERY_MS);
@@ -56,26 +61,31 @@ for (const [name, makeJob, firstRound] of [
   ['import', importJob, 100],
   ['restore', restoreJob, 200],
 ]) {
-  for (const [round, moment] of ROUNDS.entries()) {
-    test(`${name} ${round + 1}, killed ${moment}, is all or nothing`, async ({ profile }) => {
-      const { own, ...device } = await startWithLibrary(profile);
+  for (const [series, moments] of SERIES.entries()) {
+    test(`${name} ${series + 1}, killed again and again, is all or nothing`, async ({
+      profile,
+    }) => {
+      let { page, own, disk } = await startWithLibrary(profile);
       const job = await makeJob();
-      const wasMidWrite = await killDuring(job, { profile, ...device }, moment, firstRound + round);
-      if (moment === HALF_WRITTEN) expect(wasMidWrite).toBe(true);
+      for (const [index, moment] of moments.entries()) {
+        const round = firstRound + series * moments.length + index;
+        const wasMidWrite = await killDuring(job, { profile, page, disk }, moment, round);
+        if (moment === HALF_WRITTEN) expect(wasMidWrite).toBe(true);
 
-      await reopen(profile);
-      await profile.quit();
-      const { records } = await device.disk.inspect();
-      expectKept(records, own);
-      const arrived = countOf(records, 'bit') - OWN_BITS;
-      expect(wasMidWrite ? [0] : moment === DONE ? [job.bits] : [0, job.bits]).toContain(arrived);
-      expect(countOf(records, 'version')).toBe(OWN_BITS + arrived);
-      expect(countOf(records, 'import')).toBe(name === 'import' && arrived > 0 ? 1 : 0);
+        page = await reopen(profile);
+        const { records } = await disk.inspect();
+        expectKept(records, own);
+        const arrived = countOf(records, 'bit') - OWN_BITS;
+        expect(wasMidWrite ? [0] : moment === DONE ? [job.bits] : [0, job.bits]).toContain(arrived);
+        expect(countOf(records, 'version')).toBe(OWN_BITS + arrived);
+        expect(countOf(records, 'import')).toBe(name === 'import' && arrived > 0 ? 1 : 0);
+        console.log(`  whole, with ${arrived} new bits`);
+      }
     });
   }
 }
 
-for (const [round, moment] of ROUNDS.entries()) {
+for (const [round, moment] of SYNC_ROUNDS.entries()) {
   test(`sync ${round + 1}, killed ${moment}, ends on the next round`, async ({ profile }) => {
     const { own, ...device } = await startWithLibrary(profile);
     const job = await syncJob(device.page);
@@ -100,51 +110,55 @@ for (const [round, moment] of ROUNDS.entries()) {
   });
 }
 
-const WORDS = Array.from({ length: 400 }, (_, index) => `ha${index}`);
-
-for (let round = 0; round < TYPING_KILLS; round++) {
+/** Types until the browser is killed. Gives the words, and those that the Library had listed. */
+async function killWhileTyping(profile, page, round) {
   const isCapture = round % 2 === 0;
-  const place = isCapture ? 'quick capture' : 'the editor';
-  test(`typing ${round + 1}, killed in ${place}, keeps all that was listed`, async ({
+  const words = Array.from({ length: 400 }, (_, index) => `r${round}ha${index}`);
+  const ownWord = new RegExp(`\\br${round}ha\\d+\\b`, 'g');
+  const listed = async () => (await rowTexts(page, 'bit-row')).join(' ').match(ownWord) ?? [];
+  async function write(word) {
+    await (isCapture ? capture(page, word) : page.keyboard.type(`${word} `, { delay: 40 }));
+  }
+  if (!isCapture) {
+    await byId(page, 'bit-new').first().click();
+    await expect(byId(page, 'bit-body')).toBeFocused();
+  }
+  const [before, after] = chances(round, 2);
+  const firstWords = words.slice(0, 1 + Math.floor(before * 3));
+  for (const word of firstWords) await write(word);
+  await expect.poll(listed).toEqual(expect.arrayContaining(firstWords));
+
+  const typing = (async () => {
+    for (const word of words.slice(firstWords.length)) await write(word);
+  })().catch(() => 'cut off');
+  await sleep(after * 1_500);
+  const shown = await listed();
+  await profile.kill();
+  expect(await typing).toBe('cut off');
+  return { words, shown };
+}
+
+for (let series = 0; series < TYPING_SERIES; series++) {
+  test(`typing ${series + 1}, killed again and again, keeps all that was listed`, async ({
     profile,
   }) => {
-    const { page, own, disk } = await startWithLibrary(profile);
+    let { page, own: earlier, disk } = await startWithLibrary(profile);
     await page.goto('/');
-    await byId(page, isCapture ? 'capture-input' : 'bit-new')
-      .first()
-      .click();
-    if (!isCapture) await expect(byId(page, 'bit-body')).toBeFocused();
+    for (let index = 0; index < KILLS_PER_TYPING_SERIES; index++) {
+      const round = series * KILLS_PER_TYPING_SERIES + index;
+      const { words, shown } = await killWhileTyping(profile, page, round);
 
-    const listed = async () =>
-      (await rowTexts(page, 'bit-row')).join(' ').match(/\bha\d+\b/g) ?? [];
-    async function write(word) {
-      if (!isCapture) return page.keyboard.type(`${word} `, { delay: 40 });
-      await byId(page, 'capture-input').fill(word);
-      await byId(page, 'capture-save').click();
-      await expect(byId(page, 'capture-input')).toHaveValue('');
+      page = await reopen(profile);
+      const { records } = await disk.inspect();
+      expectKept(records, earlier);
+      const kept = records
+        .slice(earlier.length)
+        .flatMap(({ kind, data }) => (kind === 'version' ? data.body : []))
+        .join(' ');
+      expect(words.join(' ').slice(0, kept.length)).toBe(kept);
+      expect(kept.split(' ')).toEqual(expect.arrayContaining(shown));
+      console.log(`  killed while typing: whole, with all ${shown.length} listed words`);
+      earlier = records;
     }
-    const [before, after] = chances(round, 2);
-    const firstWords = WORDS.slice(0, 1 + Math.floor(before * 5));
-    for (const word of firstWords) await write(word);
-    await expect.poll(listed).toEqual(expect.arrayContaining(firstWords));
-
-    const typing = (async () => {
-      for (const word of WORDS.slice(firstWords.length)) await write(word);
-    })().catch(() => 'cut off');
-    await sleep(after * 1_500);
-    const shown = await listed();
-    await profile.kill();
-    expect(await typing).toBe('cut off');
-
-    await reopen(profile);
-    await profile.quit();
-    const { records } = await disk.inspect();
-    expectKept(records, own);
-    const kept = records
-      .slice(own.length)
-      .flatMap(({ kind, data }) => (kind === 'version' ? data.body : []))
-      .join(' ');
-    expect(WORDS.join(' ').slice(0, kept.length)).toBe(kept);
-    expect(kept.split(' ')).toEqual(expect.arrayContaining(shown));
   });
 }

@@ -30,7 +30,6 @@ test('the limits of a bit refuse, and keep what was there', async ({ page }) => 
     await shows(page, 'A length runs from 1 second to 2 hours.');
   }
 
-  await byId(page, 'bit-details').click();
   for (const [id, max] of Object.entries({
     'label-input': 40,
     'bit-cue': 120,
@@ -41,7 +40,6 @@ test('the limits of a bit refuse, and keep what was there', async ({ page }) => 
     await shows(page, `This field holds up to ${max.toLocaleString('en')} characters`);
     await expect(byId(page, id)).toHaveValue('kept');
   }
-  await page.screenshot({ path: '/tmp/faults/limit.png' });
 });
 
 test('the limits of sets, settings and import refuse, and change nothing', async ({ profile }) => {
