@@ -12,12 +12,7 @@ const KEPT = [
   '@react-native-google-signin/google-signin',
 ];
 /** Their podspecs admit a TV, which has no use for them. */
-const UNUSED = [
-  '@siteed/audio-studio',
-  'expo-media-library',
-  'expo-quick-actions',
-  'expo-text-extractor',
-];
+const UNUSED = ['@siteed/audio-studio', 'expo-media-library', 'expo-quick-actions'];
 /** A TV only plays, whatever its libraries could do. */
 const UNUSED_PERMISSIONS = ['RECORD_AUDIO', 'VIBRATE'];
 /** Width and height in pixels, by the names that the TV plugin gives them. */
@@ -55,7 +50,8 @@ function tvManifest() {
   const manifest = phoneManifest();
   manifest.dependencies['react-native'] = REACT_NATIVE_TV;
   const { ios, android } = manifest.expo.autolinking;
-  for (const linking of [ios, android]) linking.exclude.push(...leftOut());
+  for (const linking of [ios, android])
+    linking.exclude = [...(linking.exclude ?? []), ...leftOut()];
   return manifest;
 }
 
