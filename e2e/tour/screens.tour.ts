@@ -46,7 +46,7 @@ test('a bit', async ({ page, guide }) => {
   await guide.press('version-option');
   if (await byId(page, 'bit-details').count()) await guide.stop('bit-details', 'bit-details');
   await guide.sheet('bit-callback', 'callback-choose');
-  if (isWide(page)) await guide.stop('drawing', 'drawing-open');
+  if (isWide(page)) await guide.stop('bit-drawing-closed', 'drawing-open');
   else await guide.sheet('drawing', 'bit-menu', 'drawing-open');
   await guide.visit('bit-deleted', '/bits/hack', 'bit-restore');
 });

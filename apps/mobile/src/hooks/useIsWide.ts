@@ -18,3 +18,11 @@ function isWide() {
 }
 
 export const useIsWide = () => useSyncExternalStore(subscribe, isWide);
+
+function isLow() {
+  const { width, height } = Dimensions.get('window');
+  return height < TALL_FROM_PT && width > height;
+}
+
+/** A phone on its side, or a zoomed browser: every bar takes a row from the list. */
+export const useIsLow = () => useSyncExternalStore(subscribe, isLow);

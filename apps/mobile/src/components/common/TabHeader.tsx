@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { useIsLow } from '@/hooks/useIsWide';
 import { SPACE, TARGET_PT } from '@/theme';
 
 interface TabHeaderProps {
@@ -12,8 +13,9 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
+  const low = useIsLow();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, low && styles.low]}>
       <View style={styles.row}>
         <AppText role="heading" aria-level={1} variant="tabTitle" style={styles.title}>
           {title}
@@ -33,6 +35,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACE.sm, paddingBottom: SPACE.md, paddingHorizontal: SPACE.gutter },
+  low: { paddingTop: 0, paddingBottom: 2 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

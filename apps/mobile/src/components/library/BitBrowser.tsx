@@ -17,6 +17,7 @@ import { QueryError } from '@/components/common/QueryError';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useIsLow } from '@/hooks/useIsWide';
 import { ALL_BITS, type BitFilter, type BitRow } from '@/services/db/bitList';
 import { useLabelsQuery } from '@/stores/libraryApi';
 import { SPACE, useStyles, type Theme } from '@/theme';
@@ -63,6 +64,8 @@ export function BitBrowser(props: BitBrowserProps) {
   const labelsById = useMemo(() => new Map(labels?.map((label) => [label.id, label])), [labels]);
   const [filtering, setFiltering] = useState(false);
   const openFilters = useCallback(() => setFiltering(true), []);
+  // The filter button offers all that the chips do.
+  const low = useIsLow();
   const search = useRef<TextInput>(null);
   const list = useRef<BitListRef>(null);
 
@@ -151,7 +154,7 @@ export function BitBrowser(props: BitBrowserProps) {
             onPress={openFilters}
           />
         </View>
-        {labels && (
+        {labels && !low && (
           <FilterChips
             labels={labels}
             labelIds={filter.labelIds}
