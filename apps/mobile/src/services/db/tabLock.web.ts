@@ -11,14 +11,21 @@ const HANDOVER_WAIT_MS = 30_000;
 export function claimTabLock({ takeOver, onWantedElsewhere }: OpenOptions): Promise<() => void> {
   const channel = new BroadcastChannel(NAME);
   if (takeOver) channel.postMessage('wanted');
-  const signal = AbortSignal.timeout(takeOver ? HANDOVER_WAIT_MS : WAIT_MS);
   return new Promise((granted, refused) => {
+    function own() {
+      channel.onmessage = onWantedElsewhere;
+      return new Promise<void>((release) => granted(release));
+    }
+    function waitForOwner() {
+      const signal = AbortSignal.timeout(takeOver ? HANDOVER_WAIT_MS : WAIT_MS);
+      return navigator.locks.request(NAME, { signal }, own).catch((error: unknown) => {
+        throw signal.aborted ? new OpenElsewhereError() : error;
+      });
+    }
+    // The clock starts only if the lock is held: a busy machine can be slow to grant a free one.
     navigator.locks
-      .request(NAME, { signal }, () => {
-        channel.onmessage = onWantedElsewhere;
-        return new Promise<void>((release) => granted(release));
-      })
-      .catch((error: unknown) => refused(signal.aborted ? new OpenElsewhereError() : error))
+      .request(NAME, { ifAvailable: true }, (lock) => (lock ? own() : waitForOwner()))
+      .catch(refused)
       .finally(() => channel.close());
   });
 }
