@@ -9,7 +9,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 90_000 },
   workers: 1,
-  use: { ...flows.use, actionTimeout: 90_000 },
+  use: { ...flows.use, actionTimeout: 45_000 },
   webServer: { ...flows.webServer, cwd: path.join(import.meta.dirname, '../..') },
   projects: flows.projects?.filter(({ name }) => name === 'desktop'),
 });

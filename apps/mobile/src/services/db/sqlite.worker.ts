@@ -2,6 +2,7 @@ import initSqlite, { type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import wasmUrl from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { expose } from 'comlink';
 import type { SqlDriver } from './driver';
+import { reuseProbeFile } from './reuseProbeFile.web';
 import { wasmDriver } from './wasmDriver';
 
 /** After a reload, the page that went can hold the files for a moment longer. */
@@ -44,6 +45,7 @@ const engine = start({ locateFile: () => wasmUrl });
 
 async function open(): Promise<SqlDriver> {
   const sqlite = await engine;
+  reuseProbeFile();
   const pool = await openPool(sqlite);
   // A first launch that was cut off leaves too few files, and the pool adds none by itself.
   await pool.reserveMinimumCapacity(POOL_FILES);
