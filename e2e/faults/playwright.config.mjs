@@ -2,6 +2,8 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import flows from '../../playwright.config.mjs';
 
+const server = /** @type {{ command: string }} */ (flows.webServer);
+
 export default defineConfig({
   ...flows,
   testDir: '.',
@@ -10,6 +12,6 @@ export default defineConfig({
   expect: { timeout: 90_000 },
   workers: 1,
   use: { ...flows.use, actionTimeout: 45_000 },
-  webServer: { ...flows.webServer, cwd: path.join(import.meta.dirname, '../..') },
+  webServer: { ...server, cwd: path.join(import.meta.dirname, '../..') },
   projects: flows.projects?.filter(({ name }) => name === 'desktop'),
 });
