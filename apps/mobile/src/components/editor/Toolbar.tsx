@@ -55,7 +55,7 @@ export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
       ))}
       <Chip
         label={t('alternates.title')}
-        count={caret.alternates || undefined}
+        count={(!isNarrow && caret.alternates) || undefined}
         testID="alternates-open"
         onPress={onAlternates}
         outerStyle={styles.alternates}

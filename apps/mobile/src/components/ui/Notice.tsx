@@ -52,7 +52,7 @@ export function Notice({
       testID={testID}
       style={[styles.strip, { backgroundColor: tint.highlight, borderColor: tint.line }, style]}
     >
-      <Icon name={icon} size={18} color={tint.text} />
+      {!isTextLarge && <Icon name={icon} size={18} color={tint.text} />}
       <View style={styles.text}>
         <AppText style={styles.message}>{message}</AppText>
         {isTextLarge && button}
