@@ -234,6 +234,7 @@ it('keeps the index equal to the records through edits, deletes and restores', a
       bitId.map((id) => `second${id}`),
       fc.record({ body: word, deleted }),
     ),
+    fc.tuple(fc.constant('bit'), bitId, fc.record({ status: fc.constantFrom('idea', 'ready') })),
     fc.tuple(fc.constant('label'), fc.constant('label'), fc.record({ name: word, deleted })),
   );
   await fc.assert(
@@ -266,6 +267,17 @@ it('keeps the index equal to the records through edits, deletes and restores', a
               ...versions.filter((version) => version.bitId === bit.id).map(({ body }) => body),
               ...labels.filter((label) => bit.labelIds.includes(label.id)).map(({ name }) => name),
             ];
+            const { rows } = await readBitPage(db, {
+              filter: { ...ALL_BITS, status: 'ready' },
+              offset: 0,
+              limit: 3,
+            });
+            expect(rows.map(({ id, status }) => id + status).sort()).toEqual(
+              bits
+                .filter(({ status }) => status === 'ready')
+                .map(({ id }) => `${id}ready`)
+                .sort(),
+            );
             for (const query of WORDS) {
               const expected = bits
                 .filter((bit) => textsOf(bit).includes(query))

@@ -10,6 +10,7 @@ import { readPace } from '../../material/pace';
 import { readMaterial } from '../bitMaterial';
 import { JSON_LIST, type SqlValue, type Statement } from '../driver';
 import type { Reader } from '../reader';
+import { isStatusOnly, markStatements } from './bitMarks';
 import { bothSides, changesOf, type Change, type Projection } from './projection';
 
 const PREVIEW_MAX_CHARS = 160;
@@ -32,13 +33,12 @@ async function affectedBitIds(changes: Change[], db: Reader): Promise<string[]> 
   const relabelled = renamedLabelIds.length > 0 ? await db.referring('bit', renamedLabelIds) : [];
   return [
     ...new Set([
-      ...changesOf(changes, 'bit').map(({ after }) => after.id),
+      ...changesOf(changes, 'bit')
+        .filter((change) => !isStatusOnly(change))
+        .map(({ after }) => after.id),
       ...changesOf(changes, 'version')
         .flatMap(bothSides)
         .map((version) => version.bitId),
-      ...changesOf(changes, 'show')
-        .flatMap(bothSides)
-        .flatMap((show) => show.snapshot.flatMap(({ bitId }) => bitId ?? [])),
       ...relabelled.map((bit) => bit.id),
     ]),
   ];
@@ -150,6 +150,7 @@ export const bitRows: Projection = {
     )`,
   },
   async update(changes, db, run) {
+    await run(await markStatements(changes, db));
     for (const bitIds of inChunks(await affectedBitIds(changes, db), BITS_PER_STEP)) {
       await run(await statementsFor(bitIds, db));
     }
