@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { readCapture } from '../capture/hashtags';
-import { splitTexts } from '../importing/split';
+import { splitTexts } from '../importing/__tests__/splitTexts';
 import { LABEL_MAX_CHARS } from '../labels/labelName';
 import { TITLE_MAX_CHARS } from '../limits';
 import { parseLength } from '../time/parseLength';

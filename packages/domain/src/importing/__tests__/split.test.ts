@@ -1,15 +1,8 @@
 import fc from 'fast-check';
 import { pageText } from '../pageText';
 import { mergePieces, partsOf, splitPiece, suggestTitle } from '../review';
-import { DEFAULT_RULES, splitInSteps, type SplitRules } from '../split';
-
-function splitTexts(texts: string[], rules?: SplitRules) {
-  const steps = splitInSteps(texts, rules);
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
+import { DEFAULT_RULES, type SplitRules } from '../split';
+import { splitTexts } from './splitTexts';
 
 const split = (text: string, rules: Partial<SplitRules> = {}) =>
   splitTexts([text], { ...DEFAULT_RULES, ...rules });
