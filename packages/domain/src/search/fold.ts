@@ -15,8 +15,8 @@ const UNSPACED = new RegExp(`[${UNSPACED_RANGES}\\u3005-\\u3007]`, 'u');
 const WORD_CHARACTER = /[\p{L}\p{N}\p{M}]/u;
 const NEEDS_FOLDING = /['`\u0080-\u{10ffff}]/gu;
 
-/** Letters that Unicode does not take apart into a plain letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
+/** What Unicode does not take apart into a plain character and an accent. */
+const PLAIN_CHARACTERS: Record<string, string> = {
   æ: 'ae',
   ð: 'd',
   đ: 'd',
@@ -29,12 +29,13 @@ const PLAIN_LETTERS: Record<string, string> = {
   ŧ: 't',
   þ: 'th',
   ς: 'σ',
+  '\u2010': '-',
 };
 
 function foldPart(part: string): string {
   if (IGNORED.test(part)) return '';
   if (UNSPACED.test(part)) return ` ${part} `;
-  return PLAIN_LETTERS[part] ?? (WORD_CHARACTER.test(part) ? part : ' ');
+  return PLAIN_CHARACTERS[part] ?? (WORD_CHARACTER.test(part) ? part : ' ');
 }
 
 function foldAnew(character: string): string {

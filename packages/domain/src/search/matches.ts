@@ -1,3 +1,4 @@
+import { JOINER } from './compounds';
 import { APOSTROPHES, FOLDED_WORD_RANGES, foldForSearch, foldOrigins } from './fold';
 import type { Term } from './query';
 
@@ -12,11 +13,12 @@ const WORD_UNIT = new RegExp(`[${FOLDED_WORD_RANGES}]`);
 const WHOLE_CHARACTER = /^[^](?:\u200d[^]|[\p{M}\u{1f3fb}-\u{1f3ff}])*/u;
 const CHARACTER_MAX_UNITS = 16;
 
-const patternOf = ({ words, open }: Term) =>
-  new RegExp(
-    words.join(`[^${FOLDED_WORD_RANGES}]+`) + (open ? '' : `(?![${FOLDED_WORD_RANGES}])`),
-    'g',
-  );
+function patternOf({ words, closed, open }: Term) {
+  const phrase = words.join(`[^${FOLDED_WORD_RANGES}]+`);
+  const compound = (closed ?? phrase).split('').join(`${JOINER}?`);
+  const ways = closed || words.length === 1 ? `(?:${phrase}|${compound})` : phrase;
+  return new RegExp(ways + (open ? '' : `(?![${FOLDED_WORD_RANGES}])`), 'g');
+}
 
 /** For each term, the stretches of the text that it matches, by the same rules as the index. */
 export function matchesByTerm(text: string, terms: Term[], maxPerTerm = Infinity): Range[][] {

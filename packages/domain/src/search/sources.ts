@@ -1,5 +1,6 @@
 import type { Bit } from '../records/bit';
 import type { Version } from '../records/version';
+import { closedCompounds } from './compounds';
 import { APOSTROPHES, foldForSearch } from './fold';
 
 /**
@@ -46,10 +47,11 @@ export function sourcesOf(bit: Bit, versions: Version[], labelNames: string[]): 
 const BETWEEN_TEXTS = ' ¶ ';
 const AFTER_APOSTROPHE = new RegExp(`[${APOSTROPHES}][\\p{L}\\p{M}]{3,}`, 'gu');
 
-/** What the index is given. "O'Brien" and "l'avion" are also found by their second part. */
+/** What the index is given. "O'Brien" is also found by its second part, and "wi-fi" as "wifi". */
 export function searchDocument(texts: string[]): string {
   return texts
     .flatMap((text) => [text, ...(text.match(AFTER_APOSTROPHE) ?? [])])
     .map(foldForSearch)
+    .flatMap((folded) => [folded, ...closedCompounds(folded)])
     .join(BETWEEN_TEXTS);
 }

@@ -17,8 +17,12 @@ export interface BitFilter {
 export const ALL_BITS: BitFilter = { query: '', labelIds: [], status: null, sort: 'edited' };
 
 /** Folded words hold no punctuation, so what the user types is never FTS syntax. */
-export const matchExpression = (terms: Term[]) =>
-  terms.map(({ words, open }) => `"${words.join(' ')}"${open ? '*' : ''}`).join(' ') || '""';
+function termExpression({ words, closed, open }: Term) {
+  const phrase = (text: string) => `"${text}"${open ? '*' : ''}`;
+  return closed ? `(${phrase(words.join(' '))} OR ${phrase(closed)})` : phrase(words.join(' '));
+}
+
+export const matchExpression = (terms: Term[]) => terms.map(termExpression).join(' AND ') || '""';
 
 /** `FROM … WHERE …` for the bits that pass a filter, with their figures as `b`. */
 export function matchingBits(

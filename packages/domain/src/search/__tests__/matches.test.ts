@@ -12,6 +12,8 @@ it.each([
   ['my mother-in-law', '"mother in law"', ['mother-in-law']],
   ['我妈妈的猫', '妈妈 猫', ['妈妈', '猫']],
   ['so 👍🏽 good', '👍', ['👍🏽']],
+  ['the Wi-Fi, the wifi', 'wifi', ['Wi-Fi', 'wifi']],
+  ['the Wi-Fi, the wifi', 'wi-fi', ['Wi-Fi', 'wifi']],
   ["Mr O'Brien", 'brien', ['Brien']],
 ])('marks in %j what %j finds', (text, query, marked) => {
   const ranges = findMatches(text, parseQuery(query));

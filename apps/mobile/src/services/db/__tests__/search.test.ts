@@ -54,6 +54,24 @@ describe.each([
     },
   ],
   [
+    'compounds, open or closed',
+    ['Stand-up on Wi\u2011Fi', 'standup is a job', 'U.S.A. for $1,000', 'usa 1000', '3.5 or 5-10'],
+    {
+      standup: [0, 1],
+      'stand-up': [0, 1],
+      'stand-u job': [],
+      'job stand-u': [1],
+      '"stand-up"': [0],
+      wifi: [0],
+      usa: [2, 3],
+      'U.S.A.': [2, 3],
+      1000: [2, 3],
+      '$1,000': [2, 3],
+      35: [],
+      510: [],
+    },
+  ],
+  [
     'phrases',
     ['hotel breakfast', 'breakfast at the hotel', 'hotel breakfasts'],
     {
@@ -182,11 +200,13 @@ it.each([3, SCORED_MAX_BITS + 1])('ranks a title above %i bodies, on every page'
   expect([last.count, last.rows.map(({ id }) => id)]).toEqual([count + 1, ids.slice(-2)]);
 });
 
-it('lists no bit for the half word at which its opening line is cut', async () => {
-  const notebook = await notebookOf([`${'ha '.repeat(30)}${'z'.repeat(200)}`, 'I catch some zzz']);
+it.each(['z', 'z-'])('lists no bit for the half of a %s word that its title cuts', async (part) => {
+  const notebook = await notebookOf([`${'ha '.repeat(30)}${part.repeat(200)}`, 'I catch some zzz']);
   const [{ title }] = (await search(notebook, 'ha')).rows;
-  const { count, rows } = await search(notebook, `"${/z+/.exec(title)[0]}"`);
-  expect([count, rows]).toEqual([0, []]);
+  const half = title.match(/z/g).join('');
+  for (const word of [half, half.slice(1)]) {
+    expect(await search(notebook, `"${word}"`)).toMatchObject({ count: 0, rows: [] });
+  }
 });
 
 it('raises no error for any input, and finds any text by itself', async () => {

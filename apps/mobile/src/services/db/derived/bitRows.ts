@@ -19,7 +19,7 @@ const BITS_PER_STEP = 500;
 /** What FTS5 gathers before it writes. At its default, a bulk write goes mostly into merging. */
 const INDEX_BUFFER_BYTES = 8_000_000;
 /** The titles' index must find nothing that the whole one does not, so it holds no half word. */
-const CUT_WORD = new RegExp(`[\\p{L}\\p{M}\\p{N}${APOSTROPHES}]*…$`, 'u');
+const CUT_WORD = new RegExp(`[\\p{L}\\p{M}\\p{N}${APOSTROPHES}.,\\p{Pd}]*…$`, 'u');
 const COPY_FIGURES = `INSERT OR REPLACE INTO bit_figures
   SELECT n, seconds, status, rating_count, rating_mean, created_at, updated_at FROM bit_rows`;
 
@@ -124,7 +124,7 @@ async function estimatesAtNewPace(db: Reader): Promise<Statement> {
 
 /** One list row and one search document for each live bit. */
 export const bitRows: Projection = {
-  revision: 3,
+  revision: 4,
   tables: {
     bit_rows: `CREATE TABLE bit_rows (
       n INTEGER PRIMARY KEY, id TEXT NOT NULL, version_id TEXT NOT NULL,

@@ -10,7 +10,7 @@ const live = (record?: Envelope<'recording'>) => (record && !record.deleted ? re
 
 /** The recordings that wait for analysis or a transcript, and one search row for each line. */
 export const transcriptRows: Projection = {
-  revision: 2,
+  revision: 3,
   tables: {
     unheard: `CREATE TABLE unheard (
       n INTEGER PRIMARY KEY, id TEXT NOT NULL, file TEXT NOT NULL,
