@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { useTextLimit } from '@/hooks/useTextLimit';
 import { SPACE, TARGET_PT, textSize, useStyles, useTheme, type Theme } from '@/theme';
 import { GROWS_WITH_TEXT } from './growsWithText';
 
@@ -22,6 +23,11 @@ export function TitleField({ title, onChange, onDone }: TitleFieldProps) {
   const styles = useStyles(makeStyles);
   const { colors, accent, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
+  const limit = useTextLimit({
+    value: title,
+    maxLength: TITLE_MAX_CHARS,
+    onChangeText: (text) => onChange(text.replace(/[\r\n]+/g, ' ')),
+  });
   return (
     <View style={styles.field}>
       <TextInput
@@ -32,11 +38,10 @@ export function TitleField({ title, onChange, onDone }: TitleFieldProps) {
         selectionColor={accent.fill}
         keyboardAppearance={scheme}
         value={title}
-        maxLength={TITLE_MAX_CHARS}
+        {...limit}
         multiline
         blurOnSubmit
         enterKeyHint="next"
-        onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' ').slice(0, TITLE_MAX_CHARS))}
         onSubmitEditing={onDone}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
