@@ -1,5 +1,5 @@
 import type { SharedItem } from '@notebook/domain/records/share';
-import { readInbox, readThread, type Thread } from '@/services/sharing/inbox';
+import { readInbox, readThread, type OpenThread, type Thread } from '@/services/sharing/inbox';
 import { readSharedItem, type ShareSource } from '@/services/sharing/sharedItem';
 import { notebookApi, reading } from './notebookApi';
 
@@ -9,9 +9,9 @@ export const { useInboxQuery, useThreadQuery, useSharedItemQuery } = notebookApi
       queryFn: reading(readInbox),
       providesTags: ['share', 'comment'],
     }),
-    thread: build.query<Thread | null, string>({
+    thread: build.query<OpenThread | null, string>({
       queryFn: reading(readThread),
-      providesTags: ['share', 'comment'],
+      providesTags: ['share', 'comment', 'set', 'version'],
     }),
     sharedItem: build.query<SharedItem | null, ShareSource>({
       queryFn: reading(readSharedItem),

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import { dateText } from '@/i18n/dates';
 import type { Thread } from '@/services/sharing/inbox';
 import { addComment } from '@/services/sharing/shareActions';
+import { TAKEN_MAX } from '@/services/sharing/shareLimits';
 import { SPACE } from '@/theme';
 import { useOwnName } from './useOwnName';
 
@@ -75,7 +77,11 @@ export function Comments({ thread: { share, comments } }: { thread: Thread }) {
           <AppText selectable>{text}</AppText>
         </View>
       ))}
-      {!share.stopped && <CommentForm key={share.id} shareId={share.id} />}
+      {comments.length >= TAKEN_MAX ? (
+        <Notice message={t('comments.full', { max: TAKEN_MAX })} />
+      ) : (
+        !share.stopped && <CommentForm key={share.id} shareId={share.id} />
+      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { useToast } from '@/hooks/useToast';
 import type { Contact } from '@/services/sharing/addressBook';
 import { createShare } from '@/services/sharing/shareActions';
 import { withOwnClip, type ShareSource } from '@/services/sharing/sharedItem';
-import { TooLargeToShareError } from '@/services/sharing/shareLimits';
+import { ShareLimitError } from '@/services/sharing/shareLimits';
 import { ContactList } from './ContactList';
 import { SharedItemCard } from './SharedItemCard';
 import { useOwnName } from './useOwnName';
@@ -51,11 +51,8 @@ export function ShareForm({ source, item, isPitch }: ShareFormProps) {
     setBusy(true);
     await attempt(() =>
       queue(to).catch((error: unknown) => {
-        if (!(error instanceof TooLargeToShareError)) throw error;
-        toast({
-          tone: 'bad',
-          message: t(item.type === 'recording' ? 'form.tooLargeClip' : 'form.tooLarge'),
-        });
+        if (!(error instanceof ShareLimitError)) throw error;
+        toast({ tone: 'bad', message: t(`form.limit.${error.limit}`) });
       }),
     );
     setBusy(false);

@@ -18,6 +18,7 @@ import { WaitingNotice } from '@/components/sync/WaitingNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useChoosePlace, useCloud, useSharingStatus } from '@/hooks/useCloud';
@@ -108,6 +109,7 @@ export function SharedItemScreen({ route: { params } }: ScreenProps<'SharedItem'
       <AppText role="status" variant="label" testID="share-state">
         {t(`state.${shareState(share)}`, share)}
       </AppText>
+      {thread.outgrown && <Notice message={t('view.outgrown', share)} />}
       <SharedItemCard item={share.item}>
         {share.item.type === 'recording' && <ClipPlayer clip={share.item} />}
       </SharedItemCard>

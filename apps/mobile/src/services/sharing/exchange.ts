@@ -4,7 +4,7 @@ import { foreignId, publicId } from '@notebook/domain/sharing/messages';
 import type { BaseServices } from '../services';
 import { readAddressBook, routeShare, type Contact } from './addressBook';
 import { followKeptPitch, NEW_SHARE } from './shareActions';
-import { readSharedItem } from './sharedItem';
+import { readFollowedItem } from './sharedItem';
 import { fitsInShare } from './shareLimits';
 import { createShareTransport, type ShareTransport } from './transport';
 
@@ -38,17 +38,14 @@ async function exchangeComments({ notebook, transport }: Link, shareId: string) 
 
 async function sendShare(link: Link, share: Stored<'share'>) {
   const { notebook, transport } = link;
-  const { id, itemId, versionId } = share;
+  const { id } = share;
   if (share.stopped) {
     if (!share.queued) return;
     await transport.withdraw(id);
     return notebook.write((tx) => tx.patch('share', [id], { queued: false }));
   }
   const { item, senderName } = await notebook.write(async (tx) => {
-    const source = { itemType: share.item.type, itemId: itemId ?? '', versionId };
-    // A recording was cut once, and reading it again would name the whole original.
-    const follows = share.item.type !== 'recording' && share.pitch !== 'passed';
-    const current = follows && (await readSharedItem(tx, source));
+    const current = await readFollowedItem(tx, share);
     const latest = current && fitsInShare(current) ? current : share.item;
     if (!isSame(latest, share.item)) await tx.patch('share', [id], { item: latest, queued: true });
     return { item: latest, senderName: (await readAddressBook(tx)).ownName };

@@ -2,6 +2,8 @@ import type { Comment, Share } from '@notebook/domain/records/share';
 import { foreignId } from '@notebook/domain/sharing/messages';
 import { groupBy } from '@/utils/collections';
 import type { Reader } from '../db/reader';
+import { readFollowedItem } from './sharedItem';
+import { fitsInShare } from './shareLimits';
 
 export interface Thread {
   share: Share;
@@ -28,10 +30,18 @@ export async function readInbox(db: Reader): Promise<Thread[]> {
     .sort((a, b) => Math.sign(b.unread) - Math.sign(a.unread) || b.latestAt - a.latestAt);
 }
 
+export interface OpenThread extends Thread {
+  /** Its item has grown too large to send, so the recipient has it as it last fitted. */
+  outgrown: boolean;
+}
+
 /** By the id in its link, which is the same for the sender and the receiver. */
-export async function readThread(db: Reader, linkId: string): Promise<Thread | null> {
+export async function readThread(db: Reader, linkId: string): Promise<OpenThread | null> {
   const share = (await db.get('share', linkId)) ?? (await db.get('share', foreignId(linkId)));
-  return share && !share.deleted
-    ? threadOf(share, await db.referring('comment', [share.id]))
-    : null;
+  if (!share || share.deleted) return null;
+  const current = await readFollowedItem(db, share);
+  return {
+    ...threadOf(share, await db.referring('comment', [share.id])),
+    outgrown: current !== null && !fitsInShare(current),
+  };
 }

@@ -4,9 +4,9 @@ import { openingLine } from '@notebook/domain/text/openingLine';
 import { BLANK_WRITING, isSameWriting } from '@notebook/domain/writing/writing';
 import type { Transaction } from '../db/transaction';
 import { createBit } from '../material/createBit';
-import { routeShare, type Contact } from './addressBook';
+import { readAddressBook, routeShare, type Contact } from './addressBook';
 import type { ShareSource } from './sharedItem';
-import { fitsInShare, TooLargeToShareError } from './shareLimits';
+import { fitsInShare, ShareLimitError, TAKEN_MAX } from './shareLimits';
 
 export const NEW_SHARE = {
   itemId: null,
@@ -23,9 +23,16 @@ interface NewShare extends ShareSource {
   contact: Contact;
 }
 
+async function countOpenShares(tx: Transaction, contact: Contact) {
+  const { routes } = await readAddressBook(tx);
+  const ids = Object.keys(routes).filter((id) => routes[id] === contact.id);
+  return [...(await tx.getMany('share', ids)).values()].filter(({ stopped }) => !stopped).length;
+}
+
 /** Queues a share or a pitch, and returns its id. */
 export async function createShare(tx: Transaction, { contact, isPitch, ...what }: NewShare) {
-  if (!fitsInShare(what.item)) throw new TooLargeToShareError();
+  if (!fitsInShare(what.item)) throw new ShareLimitError('text');
+  if ((await countOpenShares(tx, contact)) >= TAKEN_MAX) throw new ShareLimitError('shares');
   const id = tx.newId();
   tx.put('share', {
     ...NEW_SHARE,

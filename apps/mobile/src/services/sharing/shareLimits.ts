@@ -5,7 +5,15 @@ export const SHARED_MEDIA_MAX_BYTES = 4 * 2 ** 30;
 /** What an offer holds besides its item, with room to spare. */
 const OFFER_FIELDS_BYTES = 1_000;
 
-export class TooLargeToShareError extends Error {}
+/** How many shares, or comments on one, are taken from a place that others can write to. */
+export const TAKEN_MAX = 500;
+
+/** The other side would ignore it, so it is not sent. */
+export class ShareLimitError extends Error {
+  constructor(readonly limit: 'text' | 'clip' | 'shares') {
+    super(`Past the limit on ${limit}.`);
+  }
+}
 
 /** False for an item that the recipient would ignore, with no word to either side. */
 export function fitsInShare(item: SharedItem): boolean {

@@ -1,12 +1,12 @@
 import { TITLE_MAX_CHARS } from '@notebook/domain/limits';
 import { keptPart, lengthMs } from '@notebook/domain/recordings/trim';
-import type { SharedItem } from '@notebook/domain/records/share';
+import type { Share, SharedItem } from '@notebook/domain/records/share';
 import { displayTitle, shorten } from '@notebook/domain/text/openingLine';
 import type { Reader } from '../db/reader';
 import { readPace } from '../material/pace';
 import type { BaseServices } from '../services';
 import { lengthOfVersion, readResolvedSet } from '../sets/readSet';
-import { SHARED_MEDIA_MAX_BYTES, TooLargeToShareError } from './shareLimits';
+import { SHARED_MEDIA_MAX_BYTES, ShareLimitError } from './shareLimits';
 
 export interface ShareSource {
   itemType: SharedItem['type'];
@@ -59,6 +59,14 @@ const READERS = { bit: sharedBit, set: sharedSet, recording: sharedRecording };
 export const readSharedItem = (db: Reader, source: ShareSource): Promise<SharedItem | null> =>
   READERS[source.itemType](db, source);
 
+/** The item that a share follows, as it is now. Null if it follows none. */
+export function readFollowedItem(db: Reader, share: Share): Promise<SharedItem | null> | null {
+  const { direction, stopped, pitch, item, itemId, versionId } = share;
+  // A recording was cut once, and reading it again would name the whole original.
+  if (direction === 'in' || stopped || pitch === 'passed' || item.type === 'recording') return null;
+  return readSharedItem(db, { itemType: item.type, itemId: itemId ?? '', versionId });
+}
+
 /** Gives a recording a file that holds only its trimmed part. Other items need nothing. */
 export async function withOwnClip(
   { notebook, media, newId }: BaseServices,
@@ -72,5 +80,5 @@ export async function withOwnClip(
   const file = await storeClip(recording, newId(), media);
   if (((await media.size(file)) ?? 0) <= SHARED_MEDIA_MAX_BYTES) return { ...item, file };
   await media.remove(file);
-  throw new TooLargeToShareError();
+  throw new ShareLimitError('clip');
 }

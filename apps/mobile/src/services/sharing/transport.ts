@@ -11,14 +11,12 @@ import { downloadMedia, PART_BYTES, uploadMedia } from '../cloud/mediaParts';
 import type { Cloud } from '../cloud/place';
 import type { MediaStore } from '../media/mediaStore';
 import type { Contact } from './addressBook';
-import { SHARED_MEDIA_MAX_BYTES } from './shareLimits';
+import { SHARED_MEDIA_MAX_BYTES, TAKEN_MAX } from './shareLimits';
 
 const OFFER = 'offer.json';
 const ANSWER = 'answer.json';
 const INVITATION_FILE = /^([\w-]{1,48})\.share$/;
 const COMMENT_FILE = /^comment\.([\w-]{1,48})\.json$/;
-/** How many shares, or comments on one, are taken from a place that others can write to. */
-const MAX_TAKEN = 500;
 const MAX_MEDIA_PARTS = SHARED_MEDIA_MAX_BYTES / PART_BYTES;
 
 type Offer = Omit<Message<'offer'>, 'isPitch'>;
@@ -32,7 +30,7 @@ export function createShareTransport(cloud: Cloud, media: MediaStore, { location
   const isFolder = location.provider === 'folder';
 
   const idsIn = (names: string[], pattern: RegExp) =>
-    names.flatMap((file) => pattern.exec(file)?.[1] ?? []).slice(0, MAX_TAKEN);
+    names.flatMap((file) => pattern.exec(file)?.[1] ?? []).slice(0, TAKEN_MAX);
   const mediaParts = async (shareId: string) =>
     (await placeOf(shareId).list())
       .flatMap((file) => readFileName(file) ?? [])

@@ -5,10 +5,10 @@ import { MixedFolderError, shareArea } from '@/services/cloud/areas';
 import { createBit } from '@/services/material/createBit';
 import { createSet } from '@/services/sets/writeSet';
 import { testDevice } from '@/test-utils/testDevice';
-import { readInbox } from '../inbox';
+import { changeAddressBook } from '../addressBook';
+import { readInbox, readThread } from '../inbox';
 import { addComment, answerPitch, createShare, stopSharing } from '../shareActions';
 import { readSharedItem } from '../sharedItem';
-import { TooLargeToShareError } from '../shareLimits';
 
 const CLEAN = 'My bank says my call matters. It matters so much they keep it for an hour.';
 
@@ -61,7 +61,7 @@ async function twoComics() {
       .flatMap((files) => [...files])
       .map(([name, bytes]) => name + new TextDecoder().decode(bytes))
       .join();
-  return { sender, receiver, areas, bit, version, settle, send, rewrite, everyByte };
+  return { sender, receiver, contact, areas, bit, version, settle, send, rewrite, everyByte };
 }
 
 const inbox = ({ notebook }) => notebook.read(readInbox);
@@ -175,13 +175,32 @@ it.each([
     return tx.patch('set', [id], { entries: Array.from({ length }, entry) });
   });
   await settle();
-  await expect(send(false, source)).rejects.toThrow(TooLargeToShareError);
+  await expect(send(false, source)).rejects.toMatchObject({ limit: 'text' });
   expect(sender.sharing.getStatus()).toMatchObject({ failure: null, waiting: 0 });
   for (const device of [sender, receiver]) {
     expect(await inbox(device)).toMatchObject([
       { share: { item: { entries: [] } }, comments: [{ text: 'Too long?' }] },
     ]);
+    const { outgrown } = await device.notebook.read((db) => readThread(db, shareId));
+    expect(outgrown).toBe(device === sender);
   }
+});
+
+it('refuses a 501st open share with one person, until one is stopped', async () => {
+  const { sender, contact, bit, version } = await twoComics();
+  const source = { itemType: 'bit', itemId: bit.id, versionId: version.id };
+  const item = await sender.notebook.read((db) => readSharedItem(db, source));
+  const share = (tx) => createShare(tx, { ...source, item, isPitch: false, contact });
+  await sender.notebook.write(async (tx) => {
+    const first = await tx.get('share', await share(tx));
+    const ids = Array.from({ length: 499 }, (_, index) => `share${index}`);
+    for (const id of ids) tx.put('share', { ...first, id });
+    const more = Object.fromEntries(ids.map((id) => [id, contact.id]));
+    await changeAddressBook(tx, ({ routes }) => ({ routes: { ...routes, ...more } }));
+  });
+  await expect(sender.notebook.write(share)).rejects.toMatchObject({ limit: 'shares' });
+  await sender.notebook.write((tx) => stopSharing(tx, 'share0'));
+  await expect(sender.notebook.write(share)).resolves.toEqual(expect.any(String));
 });
 
 it('takes no more than 500 comments on a share, and none over 4,000 characters', async () => {
