@@ -1,6 +1,6 @@
 import { hasRatedSetBits } from '@notebook/domain/shows/log';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LengthField } from '@/components/common/LengthField';
@@ -25,6 +25,9 @@ import { SetChoiceSheet } from './SetChoiceSheet';
 import { dayText, joined, showName } from './showText';
 import { VenuePicker } from './VenuePicker';
 
+/** More than a screenful. The rest of a long show is drawn after them. */
+const FIRST_ROWS = 8;
+
 interface ShowFormProps extends OpenShow {
   isNew: boolean;
 }
@@ -39,6 +42,7 @@ export function ShowForm({ show, venueName, isNew }: ShowFormProps) {
   const [sheet, setSheet] = useState<'venue' | 'set' | 'bits' | null>(null);
   const close = () => setSheet(null);
   const change = useSaveFields('show', show.id);
+  const rows = useDeferredValue(true, false) ? show.snapshot : show.snapshot.slice(0, FIRST_ROWS);
 
   async function chooseSet(setId: string | null) {
     if (setId === show.setId) return;
@@ -114,7 +118,7 @@ export function ShowForm({ show, venueName, isNew }: ShowFormProps) {
         title={t('bits.title')}
         footnote={t(show.snapshot.length > 0 ? 'bits.explained' : 'bits.none')}
       >
-        {show.snapshot.map((performed) => (
+        {rows.map((performed) => (
           <PerformedRow key={performed.id} showId={show.id} performed={performed} />
         ))}
         <SettingsRow
