@@ -7,6 +7,8 @@ export interface ToastRequest {
   /** Adds an Undo button. If it rejects, the failure is shown. */
   onUndo?: () => unknown;
   action?: { label: string; onPress: () => unknown };
+  /** It stays until this is aborted, in place of a few seconds. */
+  until?: AbortSignal;
 }
 
 export const ToastContext = createContext<((toast: ToastRequest) => void) | null>(null);

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import type { Undo } from '@/services/db/notebook';
-import { useAttempt } from './useAttempt';
+import { useLongAttempt } from './useLongAttempt';
 import { useToast } from './useToast';
 
 /** Runs a write, and reports it in a toast with Undo, or reports its failure. True if it held. */
 export function useUndoable() {
-  const attempt = useAttempt();
+  const attempt = useLongAttempt();
   const toast = useToast();
   return useCallback(
     async (message: string, write: () => Promise<Undo>): Promise<boolean> => {

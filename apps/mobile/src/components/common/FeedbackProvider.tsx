@@ -41,10 +41,9 @@ function useToasts() {
         { ...request, id },
       ]);
       const lifeMs = isLong(request) ? LONG_TOAST_MS : TOAST_MS;
-      timers.current.set(
-        id,
-        setTimeout(() => dismiss(id), lifeMs),
-      );
+      const end = () => dismiss(id);
+      if (request.until) request.until.addEventListener('abort', end);
+      else timers.current.set(id, setTimeout(end, lifeMs));
       if (request.tone === 'bad') haptic('error');
       // iOS has no live regions.
       if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(request.message);

@@ -8,9 +8,9 @@ import { Entrance } from '@/components/ui/Entrance';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TONE_ICONS } from '@/components/ui/Notice';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLock } from '@/hooks/useLock';
+import { useLongAttempt } from '@/hooks/useLongAttempt';
 import { useIsTextLarge, useTextScale } from '@/hooks/useTextScale';
 import type { ToastRequest } from '@/hooks/useToast';
 import { CORNER, SHADOW, SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
@@ -62,7 +62,7 @@ export function ToastStack({ layerId }: { layerId?: string }) {
 function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
-  const attempt = useAttempt();
+  const attempt = useLongAttempt();
   const isTextLarge = useIsTextLarge();
   const tone = toast.tone ?? 'good';
   const tint = useTheme().tones[tone];

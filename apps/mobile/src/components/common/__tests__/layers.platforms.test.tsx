@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useToast } from '@/hooks/useToast';
+import { useUndoable } from '@/hooks/useUndoable';
 import { FeedbackProvider } from '../FeedbackProvider';
 import { MenuSheet } from '../MenuSheet';
 import { PromptSheet } from '../PromptSheet';
@@ -42,6 +43,22 @@ test('a sheet asks a question above itself, shows one Undo, and closes', async (
   await gone('Gone');
   await press('Close');
   await gone('Versions');
+});
+
+test('a slow write and its slow undo each say that they are at work, until they end', async () => {
+  let finish;
+  const slowly = (value) => new Promise((resolve) => (finish = () => resolve(value)));
+  function Mark() {
+    const undoable = useUndoable();
+    return <Button label="Mark" onPress={() => void undoable('Marked', () => slowly(slowly))} />;
+  }
+  render(<Mark />, { wrapper: FeedbackProvider });
+  for (const name of ['Mark', 'Undo']) {
+    await press(name);
+    await screen.findByText('Working on it…');
+    await act(async () => finish());
+    expect(screen.queryByText('Working on it…')).not.toBeOnTheScreen();
+  }
 });
 
 test('a menu closes and runs the chosen item', async () => {
