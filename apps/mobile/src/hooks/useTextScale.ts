@@ -10,7 +10,7 @@ function subscribe(onChange: () => void) {
   return () => subscription.remove();
 }
 
-const textScale = () => Dimensions.get('window').fontScale * PAGE_TEXT_SCALE;
+export const textScale = () => Dimensions.get('window').fontScale * PAGE_TEXT_SCALE;
 
 /** How much the user has enlarged text, for a width or height that has to grow with it. */
 export const useTextScale = () => useSyncExternalStore(subscribe, textScale);

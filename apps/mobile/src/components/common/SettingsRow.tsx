@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   text: { flex: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  value: { maxWidth: '42%', textAlign: 'right' },
 });

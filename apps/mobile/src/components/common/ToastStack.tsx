@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,15 +8,12 @@ import { Entrance } from '@/components/ui/Entrance';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TONE_ICONS } from '@/components/ui/Notice';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsNarrow, useIsWide } from '@/hooks/useIsWide';
 import { useLock } from '@/hooks/useLock';
 import { useLongAttempt } from '@/hooks/useLongAttempt';
-import { useIsTextLarge, useTextScale } from '@/hooks/useTextScale';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import type { ToastRequest } from '@/hooks/useToast';
 import { CORNER, SHADOW, SPACE, TARGET_PT, useStyles, useTheme, type Theme } from '@/theme';
-
-/** In a narrower window, a message and its Undo need the whole width. */
-const BESIDE_BACK_FROM_PT = 360;
 
 export type Toast = ToastRequest & { id: number };
 
@@ -37,7 +34,7 @@ export function ToastStack({ layerId }: { layerId?: string }) {
   const styles = useStyles(makeStyles);
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
-  const isNarrow = useWindowDimensions().width / useTextScale() < BESIDE_BACK_FROM_PT;
+  const isNarrow = useIsNarrow();
   const { cover } = useLock();
   const shown = useContext(ShownToastsContext);
   if (!shown || shown.topLayerId !== layerId) return null;

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDeleteBits } from '@/hooks/useDeleteBits';
+import { useIsNarrow } from '@/hooks/useIsWide';
 import type { BitSession } from '@/services/editing/bitSession';
 
 /** Saves first, so that the next screen reads the version as it is shown. */
@@ -11,6 +13,22 @@ async function withShown(session: BitSession, go: (versionId: string) => void) {
   await session.settle();
   const bit = session.state();
   if (bit.phase === 'open') go(bit.shown.id);
+}
+
+interface HeaderActionProps {
+  icon: IconName;
+  label: string;
+  testID: string;
+  onPress: () => void;
+}
+
+/** In words where the line has room for them. */
+function HeaderAction({ icon, ...rest }: HeaderActionProps) {
+  return useIsNarrow() ? (
+    <IconButton icon={icon} {...rest} />
+  ) : (
+    <Button variant="quiet" {...rest} />
+  );
 }
 
 interface BitButtonsProps {
@@ -27,14 +45,14 @@ export function BitButtons({ session, onAddToSet, onMenu }: BitButtonsProps) {
     navigation.navigate('Practice', { bitId: session.bitId, versionId });
   return (
     <>
-      <Button
-        variant="quiet"
+      <HeaderAction
+        icon="stopwatch-outline"
         label={t('stage:practice.title')}
         testID="bit-practice"
         onPress={() => withShown(session, practise)}
       />
-      <Button
-        variant="quiet"
+      <HeaderAction
+        icon="list-outline"
         label={t('details.addToSet')}
         testID="bit-to-set"
         onPress={onAddToSet}

@@ -1,10 +1,11 @@
 import { TEXT_STYLES } from '@notebook/domain/records/version';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
+import { useIsNarrow } from '@/hooks/useIsWide';
 import { useIsTextLarge } from '@/hooks/useTextScale';
 import { CORNER, FONTS, SPACE, TARGET_PT, textSize, useStyles, type Theme } from '@/theme';
 import type { CaretState, PageCommand } from './page/protocol';
@@ -17,14 +18,12 @@ interface ToolbarProps {
 
 /** In a browser, a press would take the focus, and with it the selection and the keyboard. */
 const KEEPS_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
-/** On the smallest phones the buttons need the whole width. */
-const MARGINS_FROM_PT = 360;
 
 export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles(makeStyles);
   const isTextLarge = useIsTextLarge();
-  const isNarrow = useWindowDimensions().width < MARGINS_FROM_PT;
+  const isNarrow = useIsNarrow();
   return (
     <View
       role="toolbar"
@@ -56,6 +55,7 @@ export function Toolbar({ caret, run, onAlternates }: ToolbarProps) {
       <Chip
         label={t('alternates.title')}
         count={(!isNarrow && caret.alternates) || undefined}
+        tight={isNarrow}
         testID="alternates-open"
         onPress={onAlternates}
         outerStyle={styles.alternates}

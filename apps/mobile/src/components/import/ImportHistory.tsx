@@ -3,6 +3,7 @@ import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { dateText } from '@/i18n/dates';
 import { useImportsQuery } from '@/stores/importApi';
 import { useUndoImport } from './useUndoImport';
@@ -12,6 +13,7 @@ export function ImportHistory() {
   const confirm = useConfirm();
   const { data: imports = [] } = useImportsQuery();
   const { undo, undoingId } = useUndoImport();
+  const isTextLarge = useIsTextLarge();
   if (imports.length === 0) return null;
 
   async function askToUndo(id: string) {
@@ -26,6 +28,16 @@ export function ImportHistory() {
     <SettingsGroup title={t('history.title')}>
       {imports.map(({ id, source, fileNames, count, createdAt, undone }) => {
         const name = source === 'files' ? fileNames.join(', ') : t(`history.${source}`);
+        const undoButton = !undone && (
+          <Button
+            variant="quiet"
+            testID="import-past-undo"
+            label={t('common:undo')}
+            aria-label={t('history.undoNamed', { name })}
+            busy={undoingId === id}
+            onPress={() => askToUndo(id)}
+          />
+        );
         return (
           <SettingsRow
             key={id}
@@ -33,19 +45,10 @@ export function ImportHistory() {
             label={name}
             detail={t('history.detail', { count, date: dateText(createdAt) })}
             value={undone ? t('history.undone') : undefined}
-            trailing={
-              !undone && (
-                <Button
-                  variant="quiet"
-                  testID="import-past-undo"
-                  label={t('common:undo')}
-                  aria-label={t('history.undoNamed', { name })}
-                  busy={undoingId === id}
-                  onPress={() => askToUndo(id)}
-                />
-              )
-            }
-          />
+            trailing={!isTextLarge && undoButton}
+          >
+            {isTextLarge && undoButton}
+          </SettingsRow>
         );
       })}
     </SettingsGroup>

@@ -20,6 +20,7 @@ import { Notice } from '@/components/ui/Notice';
 import { failureCause } from '@/hooks/useAttempt';
 import { useCaptureQueue } from '@/hooks/useCaptureQueue';
 import { useAppDispatch, useServices } from '@/hooks/useServices';
+import { useIsNarrow } from '@/hooks/useIsWide';
 import { TYPED_DRAFT_KEY } from '@/services/material/capture';
 import { captureFocused, selectCaptureFocusWanted } from '@/stores/captureSlice';
 import { useLabelsQuery } from '@/stores/libraryApi';
@@ -39,6 +40,7 @@ interface CaptureBarProps {
 export const CaptureBar = memo(function CaptureBar({ onSaved, hidden }: CaptureBarProps) {
   const { t } = useTranslation(['library', 'common']);
   const styles = useStyles(makeStyles);
+  const isNarrow = useIsNarrow();
   const { drafts } = useServices();
   const dispatch = useAppDispatch();
   const { data: labels = [] } = useLabelsQuery();
@@ -140,7 +142,7 @@ export const CaptureBar = memo(function CaptureBar({ onSaved, hidden }: CaptureB
         multiline
         {...GROWING_PROPS}
         aria-label={t('capture.label')}
-        placeholder={t('capture.placeholder')}
+        placeholder={t(isNarrow ? 'capture.label' : 'capture.placeholder')}
         value={text}
         invalid={tooLong}
         onChangeText={type}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { useMediaUri } from '@/hooks/useMediaUri';
+import { useIsNarrow } from '@/hooks/useIsWide';
 import type { RecordingRow } from '@/services/db/recordingRows';
 import { CORNER, useStyles, type Theme } from '@/theme';
 import { recordingFigures, recordingName } from './recordingText';
@@ -22,6 +23,7 @@ export function RecordingCard({ row }: { row: RecordingRow }) {
   const { t } = useTranslation('recordings');
   const styles = useStyles(makeStyles);
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const laughs = row.laughCount > 0 && t('laughs.count', { count: row.laughCount });
   return (
     <ListCard
@@ -29,10 +31,12 @@ export function RecordingCard({ row }: { row: RecordingRow }) {
       figures={recordingFigures(row)}
       preview={[t(`kind.${row.kind}`), laughs].filter(Boolean).join(' · ')}
       leading={
-        <View aria-hidden style={styles.picture}>
-          <Icon name={row.kind === 'video' ? 'videocam' : 'play'} tone="accent" />
-          {row.kind === 'video' && <Thumbnail {...row} />}
-        </View>
+        !isNarrow && (
+          <View aria-hidden style={styles.picture}>
+            <Icon name={row.kind === 'video' ? 'videocam' : 'play'} tone="accent" />
+            {row.kind === 'video' && <Thumbnail {...row} />}
+          </View>
+        )
       }
       testID="recording-row"
       onPress={() => navigation.navigate('Recording', { recordingId: row.id })}

@@ -17,6 +17,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import { SPACE, useStyles, type Theme } from '@/theme';
 import { Block } from './drag/Block';
 import type { Drag, DragController } from './drag/dragController';
@@ -87,6 +88,7 @@ const Column = memo(function Column(props: EntryListProps) {
   const { t } = useTranslation('sets');
   const styles = useStyles(makeStyles);
   const wide = useIsWide();
+  const startsAbove = useIsTextLarge() && !wide;
   const drawn = useRef({ timeline, views: new Map<string, View>() });
 
   useLayoutEffect(() => {
@@ -98,6 +100,7 @@ const Column = memo(function Column(props: EntryListProps) {
   const host = useMemo(
     (): RowHost => ({
       commands: rowCommands(),
+      startsAbove,
       actions,
       controller,
       open: onOpen,
@@ -112,7 +115,7 @@ const Column = memo(function Column(props: EntryListProps) {
         if (neighbour) views.get(neighbour.id)?.focus();
       },
     }),
-    [actions, controller, onOpen],
+    [actions, controller, onOpen, startsAbove],
   );
 
   const previewed = useMemo(

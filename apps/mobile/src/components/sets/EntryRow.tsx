@@ -24,6 +24,8 @@ export const rowCommands = () =>
 export interface RowHost {
   /** For screen readers. */
   commands: ReturnType<typeof rowCommands>;
+  /** With large text on a phone, a start time takes a line of its own. */
+  startsAbove: boolean;
   actions: SetActions;
   controller: DragController;
   open(entryId: string): void;
@@ -46,7 +48,7 @@ interface EntryRowProps {
 
 function Row({ entry, host, benched, timeRunsOut, shift, lit }: EntryRowProps) {
   const styles = useStyles(makeStyles);
-  const { actions, controller } = host;
+  const { actions, controller, startsAbove } = host;
   const title = bitName(entry.label);
   const commands = {
     moveUp: () => actions.step(entry, -1),
@@ -85,7 +87,7 @@ function Row({ entry, host, benched, timeRunsOut, shift, lit }: EntryRowProps) {
             }
             {...{ onKeyDown, 'aria-keyshortcuts': 'Alt+ArrowUp Alt+ArrowDown Delete' }}
             outerStyle={styles.grows}
-            style={styles.content}
+            style={[styles.content, !startsAbove && styles.beside]}
           >
             <View style={styles.start}>
               <StartTime entryId={entry.id} />
@@ -154,11 +156,10 @@ const makeStyles = ({ colors, accent, tones }: Theme) =>
     lit: { backgroundColor: accent.highlight },
     grows: { flex: 1 },
     content: {
-      flexDirection: 'row',
-      gap: SPACE.sm,
       paddingVertical: 10,
       paddingStart: SPACE.gutter,
     },
+    beside: { flexDirection: 'row', gap: SPACE.sm },
     start: { minWidth: 52, gap: 6, paddingTop: 2 },
-    text: { flex: 1, gap: 2 },
+    text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   });

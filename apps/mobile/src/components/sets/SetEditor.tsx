@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { failureCause } from '@/hooks/useAttempt';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useToastsAbove } from '@/hooks/useToastsAbove';
 import { ALL_BITS } from '@/services/db/bitList';
 import type { ShownSet } from '@/stores/setEditing';
@@ -32,6 +33,8 @@ import { useUndoKeys } from './useUndoKeys';
 
 /** How long a row that was added or moved stays lit. */
 const LIT_MS = 1_200;
+/** Two of the footer's buttons fit across the smallest phone. */
+const BUTTON_WIDTH_PT = 130;
 const LEAST_HEIGHT_PT = 520;
 
 type OpenSheet =
@@ -52,6 +55,7 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
   const styles = useStyles(makeStyles);
   const navigation = useNavigation();
   const wide = useIsWide();
+  const half = { flexGrow: 1, flexBasis: BUTTON_WIDTH_PT * useTextScale() };
   const onFooterLayout = useToastsAbove();
   const [controller] = useState(createDragController);
   const { drag, preview } = useDrag(controller, shown);
@@ -168,7 +172,7 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
                 disabled={failure !== null}
                 testID="set-fit"
                 onPress={() => setSheet({ name: 'fit' })}
-                style={!wide && styles.grows}
+                style={!wide && half}
               />
               {!wide && (
                 <Button
@@ -176,14 +180,10 @@ export function SetEditor({ shown, failure, canUndo, canRedo }: SetEditorProps) 
                   label={t('editor.add')}
                   testID="set-add"
                   onPress={() => setSheet({ name: 'picker' })}
-                  style={styles.grows}
+                  style={half}
                 />
               )}
-              <StageButtons
-                setId={set.id}
-                unsaved={failure !== null}
-                style={!wide && styles.grows}
-              />
+              <StageButtons setId={set.id} unsaved={failure !== null} style={!wide && half} />
             </View>
           </View>
           {wide && (
@@ -263,5 +263,4 @@ const makeStyles = ({ colors }: Theme) =>
       borderTopWidth: 1,
       borderTopColor: colors.outline,
     },
-    grows: { flexGrow: 1, flexBasis: 140 },
   });

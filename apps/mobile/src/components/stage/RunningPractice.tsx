@@ -11,7 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { useIsLow, useIsWide } from '@/hooks/useIsWide';
+import { useIsLow, useIsNarrow, useIsWide } from '@/hooks/useIsWide';
 import { useServices } from '@/hooks/useServices';
 import type { Session } from '@/services/stage/stage';
 import { CORNER, READING_WIDTH_PT, SPACE, textSize, useStyles, type Theme } from '@/theme';
@@ -57,7 +57,8 @@ export function RunningPractice({ session, ending, onEnd }: RunningPracticeProps
   const { stage } = useServices();
   const announce = useAnnounce();
   const wide = useIsWide();
-  const low = useIsLow();
+  const narrow = useIsNarrow();
+  const sideways = useIsLow() && !narrow;
   const { script, clock, progress } = session;
   const { steps } = script;
   const step = steps[progress.index]!;
@@ -94,8 +95,8 @@ export function RunningPractice({ session, ending, onEnd }: RunningPracticeProps
         </View>
         <RecordControl source="practice" />
         {!session.kept && <Notice tone="caution" message={t('notKept')} />}
-        <View style={[styles.middle, (wide || low) && styles.row]}>
-          <View style={wide ? styles.clockColumn : [styles.row, low && styles.grows]}>
+        <View style={[styles.middle, (wide || sideways) && styles.row]}>
+          <View style={wide ? styles.clockColumn : [styles.row, sideways && styles.grows]}>
             <PracticeClock
               caption={t('practice.thisBit')}
               elapsedMs={stepElapsedMs(progress, clock.elapsedMs)}

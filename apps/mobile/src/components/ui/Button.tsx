@@ -1,4 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsNarrow } from '@/hooks/useIsWide';
 import {
   CONTROL_HEIGHT_PT,
   CORNER,
@@ -46,6 +47,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles(makeStyles);
   const { accent, colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const ink = disabled ? 'quiet' : (tone ?? INKS[variant]);
   const lip = disabled ? colors.lip : accent.lip;
   return (
@@ -64,7 +66,7 @@ export function Button({
         busy && styles.busy,
       ]}
     >
-      {icon && <Icon name={icon} size={18} tone={ink} />}
+      {icon && !isNarrow && <Icon name={icon} size={18} tone={ink} />}
       <AppText
         variant={variant === 'main' ? 'mainButton' : 'control'}
         tone={ink}

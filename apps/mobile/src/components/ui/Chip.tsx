@@ -14,6 +14,8 @@ interface ChipProps extends Omit<PressProps, 'children' | 'lip' | 'style'> {
   color?: LabelColor;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Less padding, for a full row on the smallest phones. */
+  tight?: boolean;
 }
 
 export function Chip({
@@ -23,6 +25,7 @@ export function Chip({
   color,
   icon,
   trailingIcon,
+  tight,
   role = selected === undefined ? 'button' : 'checkbox',
   outerStyle,
   ...rest
@@ -41,7 +44,12 @@ export function Chip({
       aria-label={count === undefined ? label : undefined}
       {...rest}
       outerStyle={[styles.target, outerStyle]}
-      style={[styles.chip, selected && styles.selected, rest.disabled && styles.disabled]}
+      style={[
+        styles.chip,
+        tight && styles.tight,
+        selected && styles.selected,
+        rest.disabled && styles.disabled,
+      ]}
     >
       {mark && <Icon name={mark} size={16} tone={ink} />}
       {!mark && color && <View style={[styles.dot, { backgroundColor: labels[color].text }]} />}
@@ -78,6 +86,7 @@ const makeStyles = ({ colors, accent }: Theme) =>
       borderColor: colors.outline,
       backgroundColor: colors.chip,
     },
+    tight: { paddingHorizontal: SPACE.xs },
     selected: { backgroundColor: accent.fill, borderColor: accent.fill },
     disabled: { opacity: 0.5 },
     dot: { width: 8, height: 8, borderRadius: CORNER.round },

@@ -104,7 +104,7 @@ const makeStyles = ({ colors, accent }: Theme) =>
     },
     rail: {
       width: RAIL_WIDTH_PT,
-      paddingHorizontal: SPACE.sm,
+      paddingHorizontal: SPACE.xs,
       borderEndWidth: 1,
       borderColor: colors.outline,
       backgroundColor: colors.page,
