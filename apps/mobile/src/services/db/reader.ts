@@ -26,11 +26,13 @@ export interface Reader {
   sql: Query;
 }
 
+/** In the table's order: ids are random, and a bulk change would go back to each page many times. */
 export const rowsById = (sql: Query, kind: Kind, ids: string[]) =>
-  sql<RecordRow>(`SELECT ${RECORD_COLUMNS} FROM records r WHERE kind = ? AND id IN ${JSON_LIST}`, [
-    kind,
-    JSON.stringify(ids),
-  ]);
+  sql<RecordRow>(
+    `SELECT ${RECORD_COLUMNS} FROM records r
+     WHERE n IN (SELECT n FROM records WHERE kind = ? AND id IN ${JSON_LIST})`,
+    [kind, JSON.stringify(ids)],
+  );
 
 export const byId = <T extends { id: string }>(records: T[]) =>
   new Map(records.map((record) => [record.id, record]));
