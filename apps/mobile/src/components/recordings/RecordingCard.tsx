@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { useMediaUri } from '@/hooks/useMediaUri';
-import { useIsNarrow } from '@/hooks/useIsWide';
+import { useIsTextLarge } from '@/hooks/useTextScale';
 import type { RecordingRow } from '@/services/db/recordingRows';
 import { CORNER, useStyles, type Theme } from '@/theme';
 import { recordingFigures, recordingName } from './recordingText';
@@ -23,7 +23,7 @@ export function RecordingCard({ row }: { row: RecordingRow }) {
   const { t } = useTranslation('recordings');
   const styles = useStyles(makeStyles);
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
   const laughs = row.laughCount > 0 && t('laughs.count', { count: row.laughCount });
   return (
     <ListCard
@@ -31,7 +31,7 @@ export function RecordingCard({ row }: { row: RecordingRow }) {
       figures={recordingFigures(row)}
       preview={[t(`kind.${row.kind}`), laughs].filter(Boolean).join(' · ')}
       leading={
-        !isNarrow && (
+        !isTextLarge && (
           <View aria-hidden style={styles.picture}>
             <Icon name={row.kind === 'video' ? 'videocam' : 'play'} tone="accent" />
             {row.kind === 'video' && <Thumbnail {...row} />}
