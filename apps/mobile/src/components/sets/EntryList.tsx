@@ -1,22 +1,13 @@
 import { positionOf } from '@notebook/domain/sets/arrange';
 import { totalSeconds, type Timeline } from '@notebook/domain/sets/timeline';
 import { clockText } from '@notebook/domain/time/clockText';
-import {
-  memo,
-  startTransition,
-  useDeferredValue,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { useIsTextLarge } from '@/hooks/useTextScale';
 import { SPACE, useStyles, type Theme } from '@/theme';
 import { Block } from './drag/Block';
@@ -25,19 +16,6 @@ import { BENCH_HEAD, HEAD, TAIL } from './drag/geometry';
 import { EntryRow, rowCommands, TimingContext, type RowHost } from './EntryRow';
 import type { AnyEntry } from './setText';
 import type { SetActions } from './useSetActions';
-
-/** About a screenful. Mounting a hundred at once would freeze the screen just as it appears. */
-const ROWS_AT_A_TIME = 12;
-
-function useRowLimit(rowCount: number) {
-  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
-  useEffect(() => {
-    const next = limit + ROWS_AT_A_TIME;
-    // Once all are drawn there is no limit, so that no later edit hides a row.
-    startTransition(() => setLimit(next < rowCount ? next : Infinity));
-  }, [limit, rowCount]);
-  return limit;
-}
 
 interface EntryListProps {
   timeline: Timeline;

@@ -1,6 +1,6 @@
 import { hasRatedSetBits } from '@notebook/domain/shows/log';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LengthField } from '@/components/common/LengthField';
@@ -10,6 +10,7 @@ import { RecordingList } from '@/components/recordings/RecordingList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { useSaveFields } from '@/hooks/useSaveFields';
 import { useServices } from '@/hooks/useServices';
 import { useUndoable } from '@/hooks/useUndoable';
@@ -25,9 +26,6 @@ import { SetChoiceSheet } from './SetChoiceSheet';
 import { dayText, joined, showName } from './showText';
 import { VenuePicker } from './VenuePicker';
 
-/** More than a screenful. The rest of a long show is drawn after them. */
-const FIRST_ROWS = 8;
-
 interface ShowFormProps extends OpenShow {
   isNew: boolean;
 }
@@ -42,7 +40,7 @@ export function ShowForm({ show, venueName, isNew }: ShowFormProps) {
   const [sheet, setSheet] = useState<'venue' | 'set' | 'bits' | null>(null);
   const close = () => setSheet(null);
   const change = useSaveFields('show', show.id);
-  const rows = useDeferredValue(true, false) ? show.snapshot : show.snapshot.slice(0, FIRST_ROWS);
+  const rows = show.snapshot.slice(0, useRowLimit(show.snapshot.length));
 
   async function chooseSet(setId: string | null) {
     if (setId === show.setId) return;
