@@ -13,11 +13,10 @@ const WORD_UNIT = new RegExp(`[${FOLDED_WORD_RANGES}]`);
 const WHOLE_CHARACTER = /^[^](?:\u200d[^]|[\p{M}\u{1f3fb}-\u{1f3ff}])*/u;
 const CHARACTER_MAX_UNITS = 16;
 
-function patternOf({ words, closed, open }: Term) {
-  const phrase = words.join(`[^${FOLDED_WORD_RANGES}]+`);
-  const compound = (closed ?? phrase).split('').join(`${JOINER}?`);
-  const ways = closed || words.length === 1 ? `(?:${phrase}|${compound})` : phrase;
-  return new RegExp(ways + (open ? '' : `(?![${FOLDED_WORD_RANGES}])`), 'g');
+function patternOf({ words, isCompound, open }: Term) {
+  const ways = words.length > 1 ? [words.join(`[^${FOLDED_WORD_RANGES}]+`)] : [];
+  if (words.length === 1 || isCompound) ways.push(words.join('').split('').join(`${JOINER}?`));
+  return new RegExp(`(?:${ways.join('|')})${open ? '' : `(?![${FOLDED_WORD_RANGES}])`}`, 'g');
 }
 
 /** For each term, the stretches of the text that it matches, by the same rules as the index. */

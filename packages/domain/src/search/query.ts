@@ -4,8 +4,8 @@ import { foldForSearch, searchWords } from './fold';
 /** Words that must stand together, in this order. */
 export interface Term {
   words: string[];
-  /** The same as one word, where that finds as well: "standup" for "stand-up". */
-  closed?: string;
+  /** The words also find themselves written as one: "stand-up" finds "standup". */
+  isCompound: boolean;
   /** The last word may go on: "airp" finds "airport". */
   open: boolean;
 }
@@ -31,9 +31,9 @@ export function parseQuery(query: string): Term[] {
     // One letter is a whole word ("plan b", "f***") unless the user is still typing it.
     const stillTyping = index + piece.length === query.length && /[\p{L}\p{N}]$/u.test(piece);
     const open = !closingQuote && !FINISHED.test(piece) && (last.length > 1 || stillTyping);
-    const compounds = quoted === undefined ? closedCompounds(foldForSearch(piece)) : [];
-    const closed = compounds.find((compound) => compound === words.join(''));
-    terms.set(`${words.join(' ')}/${open}`, { words, closed, open });
+    const isCompound =
+      quoted === undefined && closedCompounds(foldForSearch(piece)).includes(words.join(''));
+    terms.set(`${words.join(' ')}/${open}`, { words, isCompound, open });
   }
   return [...terms.values()];
 }

@@ -17,9 +17,9 @@ export interface BitFilter {
 export const ALL_BITS: BitFilter = { query: '', labelIds: [], status: null, sort: 'edited' };
 
 /** Folded words hold no punctuation, so what the user types is never FTS syntax. */
-function termExpression({ words, closed, open }: Term) {
-  const phrase = (text: string) => `"${text}"${open ? '*' : ''}`;
-  return closed ? `(${phrase(words.join(' '))} OR ${phrase(closed)})` : phrase(words.join(' '));
+function termExpression({ words, isCompound, open }: Term) {
+  const phrase = (gap: string) => `"${words.join(gap)}"${open ? '*' : ''}`;
+  return isCompound ? `(${phrase(' ')} OR ${phrase('')})` : phrase(' ');
 }
 
 export const matchExpression = (terms: Term[]) => terms.map(termExpression).join(' AND ') || '""';
