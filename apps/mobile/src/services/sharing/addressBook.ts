@@ -36,3 +36,6 @@ export async function changeAddressBook(
 
 export const routeShare = (tx: Transaction, shareId: string, contactId: string) =>
   changeAddressBook(tx, ({ routes }) => ({ routes: { ...routes, [shareId]: contactId } }));
+
+export const shareIdsVia = ({ routes }: AddressBook, contactId: string) =>
+  Object.keys(routes).filter((id) => routes[id] === contactId);

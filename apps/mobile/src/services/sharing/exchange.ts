@@ -2,7 +2,7 @@ import type { Stored } from '@notebook/domain/records/envelope';
 import type { SharedItem } from '@notebook/domain/records/share';
 import { foreignId, publicId } from '@notebook/domain/sharing/messages';
 import type { BaseServices } from '../services';
-import { readAddressBook, routeShare, type Contact } from './addressBook';
+import { readAddressBook, routeShare, shareIdsVia, type Contact } from './addressBook';
 import { followKeptPitch, NEW_SHARE } from './shareActions';
 import { readFollowedItem } from './sharedItem';
 import { fitsInShare } from './shareLimits';
@@ -98,19 +98,18 @@ async function receiveShare(link: Link, remoteId: string) {
 }
 
 async function exchangeWith(link: Link) {
-  const { routes, shares } = await link.notebook.read(async (db) => ({
-    routes: new Map(Object.entries((await readAddressBook(db)).routes)),
+  const { book, shares } = await link.notebook.read(async (db) => ({
+    book: await readAddressBook(db),
     shares: new Map((await db.all('share')).map((share) => [share.id, share])),
   }));
-  const routed = [...routes].filter(([, via]) => via === link.contact.id).map(([id]) => id);
   const incoming = new Set<string>();
-  for (const id of routed) {
+  for (const id of shareIdsVia(book, link.contact.id)) {
     const share = shares.get(id);
     if (share?.direction === 'out') await sendShare(link, share);
     else if (id !== publicId(id)) incoming.add(publicId(id));
   }
   for (const id of await link.transport.pollInbox()) {
-    if (!shares.has(id) && !routes.has(foreignId(id))) incoming.add(id);
+    if (!shares.has(id) && !Object.hasOwn(book.routes, foreignId(id))) incoming.add(id);
   }
   for (const id of incoming) await receiveShare(link, id);
 }

@@ -4,7 +4,7 @@ import { openingLine } from '@notebook/domain/text/openingLine';
 import { BLANK_WRITING, isSameWriting } from '@notebook/domain/writing/writing';
 import type { Transaction } from '../db/transaction';
 import { createBit } from '../material/createBit';
-import { readAddressBook, routeShare, type Contact } from './addressBook';
+import { readAddressBook, routeShare, shareIdsVia, type Contact } from './addressBook';
 import type { ShareSource } from './sharedItem';
 import { fitsInShare, ShareLimitError, TAKEN_MAX } from './shareLimits';
 
@@ -24,8 +24,7 @@ interface NewShare extends ShareSource {
 }
 
 async function countOpenShares(tx: Transaction, contact: Contact) {
-  const { routes } = await readAddressBook(tx);
-  const ids = Object.keys(routes).filter((id) => routes[id] === contact.id);
+  const ids = shareIdsVia(await readAddressBook(tx), contact.id);
   return [...(await tx.getMany('share', ids)).values()].filter(({ stopped }) => !stopped).length;
 }
 
