@@ -16,11 +16,12 @@ const UNCOMPILED_PACKAGES = [
   'react-redux',
   'immer',
   '@exodus/bytes',
+  'uuid',
 ];
 
 /** They need nothing of Expo's Babel preset, and Sucrase compiles them many times faster. */
 const PLAIN_SOURCE =
-  '/(packages/domain|node_modules/(@react-navigation|@shopify|@reduxjs|react-redux|immer|@exodus|@zip.js))/.*\\.[jt]s$';
+  '/(packages/domain|node_modules/(@react-navigation|@shopify|@reduxjs|react-redux|immer|@exodus|@zip.js|uuid))/.*\\.[jt]s$';
 
 /**
  * @param {'ios' | 'android'} platform

@@ -1,12 +1,14 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { createServices } from './createServices';
 import { openDraftStorage } from './db/openDraftStorage';
 import { openDriver } from './db/openDriver';
+import { idMaker } from './idMaker';
 import { openMediaStore } from './media/openMediaStore';
 import type { Services } from './services';
 
 const UNMOUNT_WAIT_MS = 100;
 
+const newId = idMaker(getRandomValues);
 const loadCloud = async () => (await import('./cloud/cloud')).cloud;
 const loadHearing = async () => (await import('./hearing/platformHearing')).hearing;
 
@@ -28,7 +30,7 @@ export function openServices({ takeOver, onTakenOver }: Options): Promise<Servic
   const opening: Promise<Services> = openDriver({ takeOver, onWantedElsewhere: handOver }).then(
     async (driver) => {
       try {
-        const environment = { now: Date.now, newId: randomUUID, loadCloud, loadHearing };
+        const environment = { now: Date.now, newId, loadCloud, loadHearing };
         return await createServices(
           driver,
           environment,

@@ -26,7 +26,7 @@ export interface Reader {
   sql: Query;
 }
 
-/** In the table's order: ids are random, and a bulk change would go back to each page many times. */
+/** In the table's order, or a bulk change could go back to each page many times. */
 export const rowsById = (sql: Query, kind: Kind, ids: string[]) =>
   sql<RecordRow>(
     `SELECT ${RECORD_COLUMNS} FROM records r
