@@ -49,5 +49,9 @@ export function matchingBits(
   const tables = searching
     ? `${index} CROSS JOIN ${figures} b ON b.n = ${index}.rowid`
     : `${figures} b`;
-  return { from: `FROM ${tables} WHERE ${conditions.join(' AND ')}`, params };
+  return {
+    from: `FROM ${tables} WHERE ${conditions.join(' AND ')}`,
+    params,
+    isWhole: params.length === 0,
+  };
 }

@@ -62,9 +62,11 @@ export function orderQuery(stretch: Stretch): { sql: string; params: SqlValue[] 
   const all = matchingBits(filter);
   const { numbers, params } =
     isSearch(filter.query) && filter.sort === 'edited' ? ranked(stretch) : sorted(stretch);
+  const totals = all.isWhole
+    ? 'SELECT count, seconds AS totalSeconds FROM bit_totals'
+    : `SELECT count(*) AS count, total(b.seconds) AS totalSeconds ${all.from}`;
   return {
-    sql: `SELECT count, totalSeconds, ${numbers} AS numbers
-      FROM (SELECT count(*) AS count, total(b.seconds) AS totalSeconds ${all.from})`,
+    sql: `SELECT count, totalSeconds, ${numbers} AS numbers FROM (${totals})`,
     params: [...params, ...all.params],
   };
 }

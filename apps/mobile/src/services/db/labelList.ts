@@ -7,16 +7,11 @@ export interface CountedLabel extends Label {
   count: number;
 }
 
-const TRASHED_BITS = "SELECT n FROM records WHERE kind = 'bit' AND deleted AND data IS NOT NULL";
-
 /** The live labels, most used first. */
 export async function readLabels(db: Reader): Promise<CountedLabel[]> {
   const rows = await db.sql<{ data: string; count: number }>(
-    `SELECT data, (
-       SELECT count(*) FROM refs
-       WHERE refs.kind = 'bit' AND target = label.id AND refs.n NOT IN (${TRASHED_BITS})
-     ) AS count
-     FROM records label WHERE kind = 'label' AND NOT deleted`,
+    `SELECT data, ifnull(count, 0) AS count FROM records LEFT JOIN label_counts USING (id)
+     WHERE kind = 'label' AND NOT deleted`,
   );
   return rows
     .map(({ data, count }) => ({ ...(JSON.parse(data) as Label), count }))

@@ -11,6 +11,7 @@ import { readMaterial } from '../bitMaterial';
 import { JSON_LIST, type SqlValue, type Statement } from '../driver';
 import type { Reader } from '../reader';
 import { isStatusOnly, markStatements } from './bitMarks';
+import { RECOUNT_SECONDS, TOTALS_TABLES, totalsStatements, type Counted } from './bitTotals';
 import { bothSides, changesOf, type Change, type Projection } from './projection';
 
 const PREVIEW_MAX_CHARS = 160;
@@ -45,9 +46,10 @@ async function affectedBitIds(changes: Change[], db: Reader): Promise<string[]> 
 }
 
 async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]> {
-  const found = await db.sql<{ n: number; id: string; listed: number }>(
-    `SELECT n, id, n IN (SELECT n FROM bit_rows) AS listed FROM records
-     WHERE kind = 'bit' AND id IN ${JSON_LIST}`,
+  const found = await db.sql<{ n: number; id: string; listed: string | null }>(
+    `SELECT n, id, (
+       SELECT json_object('seconds', seconds, 'labelIds', json(label_ids)) FROM bit_rows WHERE n = r.n
+     ) AS listed FROM records r WHERE kind = 'bit' AND id IN ${JSON_LIST}`,
     [JSON.stringify(bitIds)],
   );
   // FTS5 writes out a segment each time that it is given a lower row number than the last.
@@ -60,6 +62,7 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
 
   const rows: SqlValue[][] = [];
   const figures: SqlValue[][] = [];
+  const added: Counted[] = [];
   const documents: SqlValue[][] = [];
   const titles: SqlValue[][] = [];
   for (const { bit, versions, sources } of await readMaterial(db, bits)) {
@@ -73,6 +76,7 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
     const afterTitle = bit.title.trim() ? version.body : version.body.replace(/\S.*/, '');
     const { seconds } = lengthOf({ words, targetSec: version.targetSec }, wordsPerMinute);
     figures.push([n, seconds, bit.status, record.count, record.mean, bit.createdAt, bit.updatedAt]);
+    added.push({ seconds, labelIds: bit.labelIds });
     rows.push([
       n,
       bit.id,
@@ -95,7 +99,9 @@ async function statementsFor(bitIds: string[], db: Reader): Promise<Statement[]>
     titles.push([n, searchDocument([title.replace(CUT_WORD, ''), bit.cue])]);
   }
   const stale = found.filter(({ listed }) => listed).map(({ n }) => [n]);
+  const removed = found.flatMap(({ listed }) => (listed ? [JSON.parse(listed) as Counted] : []));
   return [
+    ...totalsStatements(removed, added),
     { sql: 'DELETE FROM bit_rows WHERE n = ?', rows: stale },
     { sql: 'DELETE FROM bit_figures WHERE n = ?', rows: stale },
     { sql: 'DELETE FROM bit_search WHERE rowid = ?', rows: stale },
@@ -141,6 +147,7 @@ export const bitRows: Projection = {
       created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL
     );
     CREATE INDEX bit_figures_updated ON bit_figures (updated_at)`,
+    ...TOTALS_TABLES,
     bit_search: `CREATE VIRTUAL TABLE bit_search USING fts5 (
       text, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
     );
@@ -155,7 +162,7 @@ export const bitRows: Projection = {
       await run(await statementsFor(bitIds, db));
     }
     if (changesOf(changes, 'pace').length > 0) {
-      await run([await estimatesAtNewPace(db), { sql: COPY_FIGURES, rows: [[]] }]);
+      await run([await estimatesAtNewPace(db), { sql: COPY_FIGURES, rows: [[]] }, RECOUNT_SECONDS]);
     }
   },
 };
