@@ -1,3 +1,4 @@
+import { i18n } from '..';
 import { dateText } from '../dates';
 import * as en from '../locales/en';
 
@@ -16,4 +17,9 @@ test.each([
 
 test('the interface has no emoji', () => {
   expect(JSON.stringify({ ...en }).match(/\p{Emoji_Presentation}|\uFE0F/gu)).toBeNull();
+});
+
+test('every count is written with its thousands grouped', () => {
+  expect(i18n.t('library:select.count', { count: 20_001 })).toBe('20,001 selected');
+  expect(JSON.stringify({ ...en })).not.toContain('{{count}}');
 });
