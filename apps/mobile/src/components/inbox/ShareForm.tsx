@@ -37,13 +37,11 @@ export function ShareForm({ source, item, isPitch }: ShareFormProps) {
 
   async function queue(to: Contact) {
     if (!(await ownName.settle())) return;
-    const share = {
-      ...source,
-      item: await withOwnClip(services, source, item),
-      isPitch,
-      contact: to,
-    };
-    const shareId = await services.sharing.queue((tx) => createShare(tx, share));
+    const shareId = await withOwnClip(services, source, item, (own) =>
+      services.sharing.queue((tx) =>
+        createShare(tx, { ...source, item: own, isPitch, contact: to }),
+      ),
+    );
     navigation.dispatch(StackActions.replace('SharedItem', { shareId }));
   }
 

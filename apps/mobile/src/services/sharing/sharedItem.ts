@@ -67,18 +67,26 @@ export function readFollowedItem(db: Reader, share: Share): Promise<SharedItem |
   return readSharedItem(db, { itemType: item.type, itemId: itemId ?? '', versionId });
 }
 
-/** Gives a recording a file that holds only its trimmed part. Other items need nothing. */
-export async function withOwnClip(
+/**
+ * Hands `share` the item, a recording with a file that holds only its trimmed part. That file goes
+ * again unless the share is made.
+ */
+export async function withOwnClip<T>(
   { notebook, media, newId }: BaseServices,
   { itemId }: ShareSource,
   item: SharedItem,
-): Promise<SharedItem> {
-  if (item.type !== 'recording') return item;
+  share: (item: SharedItem) => Promise<T>,
+): Promise<T> {
+  if (item.type !== 'recording') return share(item);
   const recording = await notebook.read((db) => db.get('recording', itemId));
   if (!recording) throw new Error('The recording is no longer here.');
   const { storeClip } = await import('../recording/exportClip');
   const file = await storeClip(recording, newId(), media);
-  if (((await media.size(file)) ?? 0) <= SHARED_MEDIA_MAX_BYTES) return { ...item, file };
-  await media.remove(file);
-  throw new ShareLimitError('clip');
+  try {
+    if (((await media.size(file)) ?? 0) > SHARED_MEDIA_MAX_BYTES) throw new ShareLimitError('clip');
+    return await share({ ...item, file });
+  } catch (error) {
+    await media.remove(file);
+    throw error;
+  }
 }
