@@ -3,8 +3,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { useStyles, useTheme, type Theme } from '@/theme';
 import { strokePath } from './strokePath';
+
+/** Outlining a full sheet at once would hold back the bit's text. */
+const STROKES_AT_A_TIME = 60;
 
 interface InkProps {
   strokes: string[];
@@ -32,6 +36,7 @@ export function InkLayer({ children }: { children: ReactNode }) {
 export function Ink({ strokes, children }: InkProps) {
   const { t } = useTranslation('drawing');
   const styles = useStyles(makeStyles);
+  const drawn = strokes.slice(0, useRowLimit(strokes.length, STROKES_AT_A_TIME));
   return (
     <View
       accessible
@@ -41,7 +46,7 @@ export function Ink({ strokes, children }: InkProps) {
       style={styles.sheet}
     >
       <InkLayer>
-        {strokes.map((stroke) => (
+        {drawn.map((stroke) => (
           <Stroke key={stroke} stroke={stroke} />
         ))}
       </InkLayer>
