@@ -1,16 +1,13 @@
-import type { Page } from '@playwright/test';
-import { byId, capture, expect, expectAccessible, expectRows, rowAt, test } from './support';
-
-async function choose(page: Page, testId: string, files: Record<string, Buffer>) {
-  const chooser = page.waitForEvent('filechooser');
-  await byId(page, testId).click();
-  const chosen = Object.entries(files).map(([name, buffer]) => ({
-    name,
-    buffer,
-    mimeType: name.endsWith('.png') ? 'image/png' : 'text/plain',
-  }));
-  await (await chooser).setFiles(chosen);
-}
+import {
+  byId,
+  capture,
+  choose,
+  expect,
+  expectAccessible,
+  expectRows,
+  rowAt,
+  test,
+} from './support';
 
 test('a paste is reviewed, saved, and undone after a reload', async ({ page }) => {
   await page.goto('/');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { byId, capture, expect, expectAccessible, mouseDrag, test } from './support';
+import { byId, eraseLibrary, capture, expect, expectAccessible, mouseDrag, test } from './support';
 import { exportArchive, importArchive } from './support/archive';
 import { downloadedClip, FAKE_DEVICES, secondsIn } from './support/clips';
 import { lendCloudFolder, readCloudFiles } from './support/cloudFolder';
@@ -101,10 +101,7 @@ test(
 
     await page.goto('/settings');
     const archive = await exportArchive(page);
-    await byId(page, 'erase-library').click();
-    await byId(page, 'confirm-word').fill('ERASE');
-    await byId(page, 'confirm-accept').click();
-    await expect(page.getByText('Library erased').first()).toBeVisible();
+    await eraseLibrary(page);
     await importArchive(page, archive);
     await expect(page.getByText('Archive imported').first()).toBeVisible();
     await page.goto('/shows');

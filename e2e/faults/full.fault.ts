@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { byId, capture, expect, test } from '../support';
+import { byId, eraseLibrary, capture, expect, test } from '../support';
 import { chances } from './chance';
 import { storedFiles } from './disk';
 import {
@@ -109,9 +109,6 @@ test('an erased library is in no file', async ({ profile }) => {
       return own.some(({ data }) => data.title && bytes.includes(data.title));
     });
   expect(holders()).not.toEqual([]);
-  await byId(page, 'erase-library').click();
-  await byId(page, 'confirm-word').fill('ERASE');
-  await byId(page, 'confirm-accept').click();
-  await expect(page.getByText('Library erased')).toBeVisible();
+  await eraseLibrary(page);
   expect(holders()).toEqual([]);
 });

@@ -46,3 +46,23 @@ export async function capture(page: Page, ...texts: string[]) {
     await expect(field).toHaveValue('');
   }
 }
+
+/** Presses a button that opens the file picker, and picks these files. */
+export async function choose(page: Page, testId: string, files: Record<string, Buffer>) {
+  const chooser = page.waitForEvent('filechooser');
+  await byId(page, testId).click();
+  const chosen = Object.entries(files).map(([name, buffer]) => ({
+    name,
+    buffer,
+    mimeType: name.endsWith('.png') ? 'image/png' : 'text/plain',
+  }));
+  await (await chooser).setFiles(chosen);
+}
+
+/** From Settings. */
+export async function eraseLibrary(page: Page) {
+  await byId(page, 'erase-library').click();
+  await byId(page, 'confirm-word').fill('ERASE');
+  await byId(page, 'confirm-accept').click();
+  await page.getByText('Library erased').first().waitFor();
+}
