@@ -66,8 +66,8 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
   // Above a phone's keyboard there is room for the words or for the rest, not for both.
   const onlyWords = !wide && isKeyboardUp && caret.focused;
 
-  // The words are what was asked for, so they are drawn before the details beside them.
-  const detailsDue = useDeferredValue(true, false);
+  // The words are what was asked for, so they are drawn before whatever stands beside them.
+  const isSideDue = useDeferredValue(true, false);
 
   const close = useCallback(() => setSheet(undefined), []);
   const showAlternates = useCallback(
@@ -156,7 +156,11 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
           />
         </View>
         {drawing.isBeside && (
-          <DrawingPanel key={bit.shown.id} session={session} versionId={bit.shown.id} />
+          <View style={styles.fill}>
+            {isSideDue && (
+              <DrawingPanel key={bit.shown.id} session={session} versionId={bit.shown.id} />
+            )}
+          </View>
         )}
         {detailsBeside && (
           <ScrollView
@@ -167,7 +171,7 @@ export function BitEditor({ session, bit, query }: BitEditorProps) {
             style={[styles.side, { width: DETAILS_WIDTH_PT * textScale }]}
             contentContainerStyle={styles.sideContent}
           >
-            {detailsDue && details}
+            {isSideDue && details}
           </ScrollView>
         )}
       </View>
