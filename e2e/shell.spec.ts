@@ -1,4 +1,6 @@
+import { library } from './faults/libraries';
 import { byId, capture, expect, expectAccessible, expectRows, test } from './support';
+import { importArchive, writeArchive } from './support/archive';
 
 test(
   'one tab has the notebook at a time, and "Use here" moves it',
@@ -85,6 +87,32 @@ test(
 
     await page.goto('/');
     await expectRows(page, 'bit-row', ['Gate B']);
+  },
+);
+
+test(
+  'a long Trash is counted, scrolled and emptied whole',
+  { tag: '@phone' },
+  async ({ page }, info) => {
+    const records = library(250, 'other').map((it) => ({ ...it, deleted: it.kind === 'bit' }));
+    await page.goto('/settings');
+    await importArchive(page, await writeArchive(info.outputPath('trash.zip'), records));
+    await expect(page.getByText('Archive imported')).toBeVisible();
+    await page.goto('/settings/trash');
+    await expect(page.getByText('250 items')).toBeVisible();
+    await byId(page, 'trash-empty').click();
+    await expect(page.locator('dialog[open]')).toContainText('250');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+
+    const oldest = page.getByText(records[0].data.title, { exact: true });
+    await expect(async () => {
+      await byId(page, 'trash-list').evaluate((scroller) => scroller.scrollBy(0, 1e6));
+      await expect(oldest).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+
+    await byId(page, 'trash-empty').click();
+    await byId(page, 'confirm-accept').click();
+    await expect(page.getByText('Trash is empty')).toBeVisible();
   },
 );
 

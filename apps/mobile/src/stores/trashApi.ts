@@ -1,17 +1,19 @@
 import {
   readTrashItem,
-  readTrashKeys,
+  readTrashList,
   TRASH_KINDS,
   type TrashItem,
   type TrashKey,
+  type TrashList,
 } from '@/services/db/trash';
 import { notebookApi, reading } from './notebookApi';
 
 const trashApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
-    trashKeys: build.query<TrashKey[], void>({
-      queryFn: reading(readTrashKeys),
+    trashList: build.query<TrashList, number>({
+      queryFn: reading(readTrashList),
       providesTags: TRASH_KINDS,
+      keepUnusedDataFor: 0,
     }),
     // Each row reads its own text, so only what is on screen is in memory.
     trashItem: build.query<TrashItem | null, TrashKey>({
@@ -22,4 +24,4 @@ const trashApi = notebookApi.injectEndpoints({
   }),
 });
 
-export const { useTrashKeysQuery, useTrashItemQuery } = trashApi;
+export const { useTrashListQuery, useTrashItemQuery } = trashApi;

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PushedHeader } from '@/components/common/PushedHeader';
@@ -12,8 +13,11 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
-import { destroyFromTrash, type TrashKey } from '@/services/db/trash';
-import { useTrashKeysQuery } from '@/stores/trashApi';
+import { destroyFromTrash, readTrashKeys, type TrashKey } from '@/services/db/trash';
+import { useTrashListQuery } from '@/stores/trashApi';
+
+/** Doubled whenever the list nears its end. */
+const FIRST_ROWS = 100;
 
 const keyOf = ({ kind, id }: TrashKey) => `${kind}/${id}`;
 const renderRow = ({ item }: { item: TrashKey }) => <TrashRow {...item} />;
@@ -24,19 +28,21 @@ export function TrashScreen() {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const toast = useToast();
-  const { data: keys, error, refetch } = useTrashKeysQuery();
-  const count = keys?.length ?? 0;
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const { data, error, refetch } = useTrashListQuery(limit);
+  const { keys, count = 0 } = data ?? {};
 
-  async function empty(shown: TrashKey[]) {
+  async function empty() {
+    const asked = await notebook.read(readTrashKeys);
     const accepted = await confirm({
       title: t('trash.confirmTitle'),
-      message: t('trash.confirmMessage', { count }),
+      message: t('trash.confirmMessage', { count: asked.length }),
       confirmLabel: t('trash.empty'),
       destructive: true,
     });
     if (!accepted) return;
-    const { ok } = await attempt(() => notebook.write((tx) => destroyFromTrash(tx, shown)));
-    if (ok) toast({ message: t('trash.emptied') });
+    await notebook.write((tx) => destroyFromTrash(tx, asked));
+    toast({ message: t('trash.emptied') });
   }
 
   function content() {
@@ -53,9 +59,12 @@ export function TrashScreen() {
     }
     return (
       <FlashList
+        testID="trash-list"
         data={keys}
         keyExtractor={keyOf}
         renderItem={renderRow}
+        onEndReached={() => keys.length < count && setLimit(2 * keys.length)}
+        onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
       />
     );
@@ -64,13 +73,13 @@ export function TrashScreen() {
   return (
     <Screen ground="list">
       <PushedHeader>
-        {keys && count > 0 && (
+        {count > 0 && (
           <Button
             variant="quiet"
             tone="bad"
             label={t('trash.empty')}
             testID="trash-empty"
-            onPress={() => empty(keys)}
+            onPress={() => attempt(empty)}
           />
         )}
       </PushedHeader>

@@ -72,13 +72,28 @@ const RULES: { [K in TrashKind]: TrashRule<K> } = {
   booker: { describe: async (_db, { name, contact }) => ({ name, preview: contact }) },
 };
 
-/** Everything in Trash, the latest deletion first. */
-export const readTrashKeys = (db: Reader) =>
-  db.sql<TrashKey>(
-    `SELECT kind, id FROM records INDEXED BY records_trash
-     WHERE deleted AND data IS NOT NULL AND kind IN ${JSON_LIST} ORDER BY stamp DESC`,
-    [JSON.stringify(TRASH_KINDS)],
-  );
+const IN_TRASH = `FROM records INDEXED BY records_trash
+  WHERE deleted AND data IS NOT NULL AND kind IN ${JSON_LIST}`;
+
+/** What is in Trash, the latest deletion first. By default all of it. */
+export const readTrashKeys = (db: Reader, limit = -1) =>
+  db.sql<TrashKey>(`SELECT kind, id ${IN_TRASH} ORDER BY stamp DESC LIMIT ?`, [
+    JSON.stringify(TRASH_KINDS),
+    limit,
+  ]);
+
+export interface TrashList {
+  /** The first of them, up to the limit. */
+  keys: TrashKey[];
+  count: number;
+}
+
+export async function readTrashList(db: Reader, limit: number): Promise<TrashList> {
+  const [all] = await db.sql<{ count: number }>(`SELECT count(*) AS count ${IN_TRASH}`, [
+    JSON.stringify(TRASH_KINDS),
+  ]);
+  return { keys: await readTrashKeys(db, limit), count: all?.count ?? 0 };
+}
 
 export async function readTrashItem<K extends TrashKind>(
   db: Reader,
