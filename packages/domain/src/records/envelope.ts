@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { id } from './fields';
 import { InvalidRecordError, KINDS, parseFields, type Fields, type Kind } from './kinds';
-import { STAMP_PATTERN, type Seen, type Stamp } from './stamp';
+import { isTooFarAhead, STAMP_PATTERN, type Seen, type Stamp } from './stamp';
 
 /** A record as it is stored and as it travels. */
 export interface Envelope<K extends Kind = Kind> {
@@ -28,10 +28,13 @@ const envelopeSchema = v.object({
 });
 
 /** For records from outside: an archive, another device. */
-export function parseEnvelope(input: unknown): Envelope {
+export function parseEnvelope(input: unknown, nowMs: number): Envelope {
   const result = v.safeParse(envelopeSchema, input, { abortEarly: true });
   if (!result.success) throw new InvalidRecordError(v.summarize(result.issues));
   const { output } = result;
+  if (isTooFarAhead(output.stamp, nowMs)) {
+    throw new InvalidRecordError(`${output.kind}.stamp: dated over a thousand years from now`);
+  }
   if (output.data === null && output.deleted) return { ...output, data: null };
   const data = parseFields(output.kind, output.data);
   if (data.id !== output.id) throw new InvalidRecordError(`${output.kind}.id: two different ids`);

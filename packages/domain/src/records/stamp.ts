@@ -8,11 +8,19 @@ export type Seen = Record<string, Stamp>;
 
 export const STAMP_PATTERN = /^[0-9a-f]{12}-[0-9a-f]{6}-[0-9a-z]{1,32}$/;
 const COUNTER_MAX = 0xffffff;
+const THOUSAND_YEARS_MS = 1_000 * 365.25 * 86_400_000;
 
 const hex = (value: number, width: number) => value.toString(16).padStart(width, '0');
 
 export const stampTime = (stamp: Stamp) => parseInt(stamp.slice(0, 12), 16);
 export const stampDevice = (stamp: Stamp) => stamp.slice(20);
+
+/**
+ * Following such a stamp could run the clock out of digits. The limit moves with the wall clock,
+ * as a fixed one would refuse the edits made after a stamp just short of it.
+ */
+export const isTooFarAhead = (stamp: Stamp, nowMs: number) =>
+  stampTime(stamp) > nowMs + THOUSAND_YEARS_MS;
 
 /** A stamp above `latest`, whatever the wall clock says. */
 export function nextStamp(latest: Stamp | null, nowMs: number, device: string): Stamp {

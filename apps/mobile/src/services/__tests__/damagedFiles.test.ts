@@ -36,7 +36,9 @@ const onProgress = () => {};
 async function recordsOf({ notebook }) {
   const records = [];
   await notebook.read(async (db) => {
-    await visitEveryRecord(db, async (page) => void records.push(...page.map(parseEnvelope)));
+    await visitEveryRecord(db, async (page) => {
+      records.push(...page.map((record) => parseEnvelope(record, Date.now())));
+    });
     for (const { id } of await db.all('set')) await readResolvedSet(db, id);
     await readInbox(db);
   });

@@ -34,7 +34,7 @@ export async function readRecords(
       if (badRecord) break;
       recordsRead++;
       try {
-        batch.push(parseEnvelope(record));
+        batch.push(parseEnvelope(record, Date.now()));
       } catch (error) {
         badRecord = new ArchiveError('badRecord', `${recordsRead}: ${(error as Error).message}`);
       }

@@ -20,7 +20,7 @@ const fileSchema = v.object({ records: v.array(v.unknown()) });
 function recordsIn(bytes: Bytes): Envelope[] | null {
   try {
     const file = v.parse(fileSchema, JSON.parse(new TextDecoder().decode(bytes)));
-    return file.records.map(parseEnvelope);
+    return file.records.map((record) => parseEnvelope(record, Date.now()));
   } catch {
     return null;
   }

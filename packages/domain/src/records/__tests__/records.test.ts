@@ -29,7 +29,12 @@ describe('a record from outside', () => {
   const label = { kind: 'label', id: 'l1', stamp, seen: {}, deleted: false, data };
 
   it('loses the fields that its kind does not declare', () => {
-    expect(parseEnvelope({ ...label, data: { ...data, extra: 1 } })).toEqual(label);
+    expect(parseEnvelope({ ...label, data: { ...data, extra: 1 } }, 0)).toEqual(label);
+  });
+
+  it('is taken from a clock that is a century fast', () => {
+    const early = { ...label, stamp: nextStamp(null, Date.UTC(2127, 0), 'aa') };
+    expect(parseEnvelope(early, Date.UTC(2027, 0))).toEqual(early);
   });
 
   it.each([
@@ -37,8 +42,9 @@ describe('a record from outside', () => {
     ['two ids', { id: 'l2' }, /two different ids/],
     ['an id that is a path', { id: '../l1' }, /id/],
     ['no content though it is live', { data: null }, /label/],
+    ['a stamp that no edit could follow', { stamp: 'ffffffffffff-ffffff-aa' }, /thousand years/],
     ['an unknown kind', { kind: 'heckle' }, /kind/],
   ])('is refused for %s', (_fault, change, message) => {
-    expect(() => parseEnvelope({ ...label, ...change })).toThrow(message);
+    expect(() => parseEnvelope({ ...label, ...change }, 0)).toThrow(message);
   });
 });
