@@ -1,3 +1,4 @@
+import { inChunks } from '@/utils/collections';
 import type { SqlDriver } from '../driver';
 import { createReader } from '../reader';
 import { envelopeOf, RECORD_COLUMNS, type RecordRow } from '../recordRows';
@@ -17,12 +18,14 @@ export const DERIVED_LAYOUT = JSON.stringify(
 );
 
 export async function project(driver: SqlDriver, changes: Change[], projections = PROJECTIONS) {
-  const db = changesReader(
-    createReader((sql, params = []) => driver.all(sql, params)),
-    changes,
-  );
+  const db = createReader((sql, params = []) => driver.all(sql, params));
   for (const projection of projections) {
-    await projection.update(changes, db, (statements) => driver.run(statements));
+    // Each read scans the changes that it is given, so all at once would take quadratic time.
+    for (const step of inChunks(changes, RECORDS_PER_STEP)) {
+      await projection.update(step, changesReader(db, step), (statements) =>
+        driver.run(statements),
+      );
+    }
   }
 }
 
