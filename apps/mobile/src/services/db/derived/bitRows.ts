@@ -19,6 +19,8 @@ const PREVIEW_MAX_CHARS = 160;
 const BITS_PER_STEP = 500;
 /** What FTS5 gathers before it writes. At its default, a bulk write goes mostly into merging. */
 const INDEX_BUFFER_BYTES = 8_000_000;
+/** When FTS5 rewrites a part of the index. At its default, 10, relabelling takes thrice as long. */
+const INDEX_STALE_PERCENT = 50;
 /** The titles' index must find nothing that the whole one does not, so it holds no half word. */
 const CUT_WORD = new RegExp(`[\\p{L}\\p{M}\\p{N}${APOSTROPHES}.,\\p{Pd}]*…$`, 'u');
 const COPY_FIGURES = `INSERT OR REPLACE INTO bit_figures
@@ -151,7 +153,8 @@ export const bitRows: Projection = {
     bit_search: `CREATE VIRTUAL TABLE bit_search USING fts5 (
       text, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
     );
-    INSERT INTO bit_search (bit_search, rank) VALUES ('hashsize', ${INDEX_BUFFER_BYTES})`,
+    INSERT INTO bit_search (bit_search, rank) VALUES ('hashsize', ${INDEX_BUFFER_BYTES});
+    INSERT INTO bit_search (bit_search, rank) VALUES ('deletemerge', ${INDEX_STALE_PERCENT})`,
     bit_title_search: `CREATE VIRTUAL TABLE bit_title_search USING fts5 (
       text, content = '', contentless_delete = 1, tokenize = 'ascii'
     )`,
